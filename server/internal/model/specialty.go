@@ -1,0 +1,61 @@
+package model
+
+import (
+	"database/sql/driver"
+
+	"github.com/lib/pq"
+)
+
+type Specialty string
+
+var specialtyLabels = map[Specialty]string{
+	"burnCare":              "Burn care",
+	"cardiacSurgery":        "Cardiac surgery",
+	"cardiology":            "Cardiology",
+	"criticalCare":          "Critical care",
+	"ecmo":                  "ECMO",
+	"gastroenterology":      "Gastroenterology",
+	"generalMedicine":       "General medicine",
+	"generalSurgery":        "General surgery",
+	"neonatology":           "Neonatology",
+	"nephrology":            "Nephrology",
+	"neurosurgery":          "Neurosurgery",
+	"obstetrics":            "Obstetrics",
+	"oncology":              "Oncology",
+	"orthopedics":           "Orthopedics",
+	"pediatricCriticalCare": "Pediatric critical care",
+	"pediatrics":            "Pediatrics",
+	"psychiatry":            "Psychiatry",
+	"stroke":                "Stroke",
+	"transplant":            "Transplant",
+	"trauma":                "Trauma",
+	"vascularSurgery":       "Vascular surgery",
+}
+
+func (s Specialty) IsValid() bool { return specialtyLabels[s] != "" }
+
+// Label is the name that users see.
+func (s Specialty) Label() string { return specialtyLabels[s] }
+
+// Specialties maps to a PostgreSQL text[] column.
+type Specialties []Specialty
+
+func (s *Specialties) Scan(source any) error {
+	var names pq.StringArray
+	if err := names.Scan(source); err != nil {
+		return err
+	}
+	*s = make(Specialties, len(names))
+	for index, name := range names {
+		(*s)[index] = Specialty(name)
+	}
+	return nil
+}
+
+func (s Specialties) Value() (driver.Value, error) {
+	names := make(pq.StringArray, len(s))
+	for index, specialty := range s {
+		names[index] = string(specialty)
+	}
+	return names.Value()
+}
