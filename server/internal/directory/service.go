@@ -1,0 +1,66 @@
+// Package directory imports and serves the list of hospitals.
+package directory
+
+import (
+	"cmp"
+	"context"
+	"strings"
+	"time"
+
+	"wardline/server/internal/database"
+	"wardline/server/internal/model"
+
+	"gorm.io/gorm"
+)
+
+type Service struct {
+	DB *gorm.DB
+}
+
+// GetVersion returns a value that changes whenever the result of ListEntries may have changed.
+func (s *Service) GetVersion(ctx context.Context) (string, error) {
+	var version string
+	err := s.DB.WithContext(ctx).Raw("SELECT version FROM directory_version").Scan(&version).Error
+	return version, err
+}
+
+// ListEntries returns every hospital that is not delisted.
+func (s *Service) ListEntries(ctx context.Context) ([]model.Hospital, error) {
+	var hospitals []model.Hospital
+	err := s.DB.WithContext(ctx).Where("NOT is_delisted").Order("name, id").Find(&hospitals).Error
+	return hospitals, err
+}
+
+// Summary is the operator's view of a hospital.
+type Summary struct {
+	SourceID        string
+	Name            string
+	City            string
+	State           string
+	IsDelisted      bool
+	TeamName        *string
+	StatusUpdatedAt *time.Time
+}
+
+// ListSummaries returns the hospitals whose source id, name or city contains text, ignoring case.
+func (s *Service) ListSummaries(ctx context.Context, text string) ([]Summary, error) {
+	var summaries []Summary
+	err := s.DB.WithContext(ctx).Table("hospitals").
+		Select("source_id, hospitals.name, city, state, is_delisted, teams.name AS team_name, status_updated_at").
+		Joins("LEFT JOIN teams ON teams.id = hospitals.team_id").
+		Where("source_id = ? OR strpos(lower(concat_ws(' ', source_id, hospitals.name, city)), lower(?)) > 0",
+			normalizeSourceID(text), text).
+		Order("hospitals.name, source_id").Scan(&summaries).Error
+	return summaries, err
+}
+
+// FindBySourceID returns the hospital that the operator names by the id of its directory row.
+func FindBySourceID(db *gorm.DB, sourceID string) (model.Hospital, error) {
+	return database.FindOne[model.Hospital](db.Where("source_id = ?", normalizeSourceID(sourceID)),
+		model.NewError(model.CodeNotFound, "no hospital has source id %q", sourceID))
+}
+
+// normalizeSourceID drops leading zeros, which spreadsheets strip.
+func normalizeSourceID(sourceID string) string {
+	return cmp.Or(strings.TrimLeft(strings.TrimSpace(sourceID), "0"), "0")
+}
