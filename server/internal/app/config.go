@@ -1,0 +1,63 @@
+package app
+
+import (
+	"errors"
+	"fmt"
+	"net"
+	"net/netip"
+	"strings"
+
+	"github.com/hibiken/asynq"
+)
+
+const minJWTSecretBytes = 32
+
+// Config holds the settings of "wardline serve", other than those of the mailer.
+type Config struct {
+	DatabaseURL          string   `env:"DATABASE_URL,notEmpty"`
+	RedisURL             string   `env:"REDIS_URL,notEmpty"`
+	JWTSecret            string   `env:"JWT_SECRET,notEmpty"`
+	HTTPAddress          string   `env:"HTTP_ADDRESS" envDefault:":8080"`
+	MetricsAddress       string   `env:"METRICS_ADDRESS"`
+	TrustedProxies       []string `env:"TRUSTED_PROXIES"`
+	RegistrationsPerHour int      `env:"REGISTRATIONS_PER_HOUR" envDefault:"100"`
+	RequestsPerMinute    int      `env:"REQUESTS_PER_MINUTE" envDefault:"600"`
+}
+
+func (c Config) validate() error {
+	switch {
+	case len(c.JWTSecret) < minJWTSecretBytes:
+		return fmt.Errorf("JWT_SECRET has %d bytes and needs at least %d", len(c.JWTSecret), minJWTSecretBytes)
+	case c.RegistrationsPerHour < 1:
+		return fmt.Errorf("REGISTRATIONS_PER_HOUR (%d) must be at least 1", c.RegistrationsPerHour)
+	case c.RequestsPerMinute < 1:
+		return fmt.Errorf("REQUESTS_PER_MINUTE (%d) must be at least 1", c.RequestsPerMinute)
+	default:
+		return nil
+	}
+}
+
+func (c Config) parseRedisURL() (asynq.RedisConnOpt, error) {
+	options, err := asynq.ParseRedisURI(c.RedisURL)
+	if err != nil {
+		// The parser's error quotes the URL, which may hold a password.
+		return nil, errors.New("REDIS_URL must have the form redis://[:password@]host:port[/database]")
+	}
+	return options, nil
+}
+
+// parseTrustedProxies accepts networks in CIDR notation and single addresses.
+func (c Config) parseTrustedProxies() ([]*net.IPNet, error) {
+	networks := make([]*net.IPNet, len(c.TrustedProxies))
+	for index, entry := range c.TrustedProxies {
+		entry = strings.TrimSpace(entry)
+		if address, err := netip.ParseAddr(entry); err == nil {
+			entry = netip.PrefixFrom(address, address.BitLen()).String()
+		}
+		var err error
+		if _, networks[index], err = net.ParseCIDR(entry); err != nil {
+			return nil, fmt.Errorf("TRUSTED_PROXIES entry %q is neither an IP address nor a CIDR network", entry)
+		}
+	}
+	return networks, nil
+}
