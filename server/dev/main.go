@@ -86,6 +86,9 @@ func serveDemo(ctx context.Context, listener net.Listener, databaseURL string) e
 	if err := region.seed(ctx, server.Services); err != nil {
 		return fmt.Errorf("seed the demo region: %w", err)
 	}
+	if err := importDirectory(ctx, server.Services.Directory); err != nil {
+		return err
+	}
 
 	router := newBrowserRouter(server.Handler)
 	server.Handler = router

@@ -12,6 +12,7 @@ import (
 
 func newHospitalsCommand() *cobra.Command {
 	return newGroupCommand("hospitals", "Manage the hospital directory",
+		newImportCommand(),
 		&cobra.Command{
 			Use:   "list [QUERY]",
 			Short: "List the hospitals whose source id, name or city contains QUERY",

@@ -2,12 +2,11 @@
 package directory
 
 import (
-	"cmp"
 	"context"
-	"strings"
 	"time"
 
 	"wardline/server/internal/database"
+	"wardline/server/internal/directory/importfile"
 	"wardline/server/internal/model"
 
 	"gorm.io/gorm"
@@ -49,18 +48,13 @@ func (s *Service) ListSummaries(ctx context.Context, text string) ([]Summary, er
 		Select("source_id, hospitals.name, city, state, is_delisted, teams.name AS team_name, status_updated_at").
 		Joins("LEFT JOIN teams ON teams.id = hospitals.team_id").
 		Where("source_id = ? OR strpos(lower(concat_ws(' ', source_id, hospitals.name, city)), lower(?)) > 0",
-			normalizeSourceID(text), text).
+			importfile.NormalizeSourceID(text), text).
 		Order("hospitals.name, source_id").Scan(&summaries).Error
 	return summaries, err
 }
 
 // FindBySourceID returns the hospital that the operator names by the id of its directory row.
 func FindBySourceID(db *gorm.DB, sourceID string) (model.Hospital, error) {
-	return database.FindOne[model.Hospital](db.Where("source_id = ?", normalizeSourceID(sourceID)),
+	return database.FindOne[model.Hospital](db.Where("source_id = ?", importfile.NormalizeSourceID(sourceID)),
 		model.NewError(model.CodeNotFound, "no hospital has source id %q", sourceID))
-}
-
-// normalizeSourceID drops leading zeros, which spreadsheets strip.
-func normalizeSourceID(sourceID string) string {
-	return cmp.Or(strings.TrimLeft(strings.TrimSpace(sourceID), "0"), "0")
 }

@@ -24,3 +24,6 @@ func Normalize(text, region string) (string, error) {
 	}
 	return normalized, nil
 }
+
+// IsRegion reports whether region is an upper-case ISO 3166 code that has a numbering plan.
+func IsRegion(region string) bool { return phonenumbers.GetSupportedRegions()[region] }
