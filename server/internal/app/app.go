@@ -2,6 +2,7 @@
 package app
 
 import (
+	"cmp"
 	"context"
 	"errors"
 	"fmt"
@@ -62,7 +63,7 @@ func New(ctx context.Context, options Options) (*App, error) {
 	if err := errors.Join(config.validate(), redisError, proxyError); err != nil {
 		return nil, err
 	}
-	db, err := database.Open(config.DatabaseURL)
+	db, err := database.OpenPool(config.DatabaseURL, cmp.Or(config.DatabasePoolSize, database.DefaultPoolSize))
 	if err != nil {
 		return nil, err
 	}

@@ -22,6 +22,8 @@ type Config struct {
 	TrustedProxies       []string `env:"TRUSTED_PROXIES"`
 	RegistrationsPerHour int      `env:"REGISTRATIONS_PER_HOUR" envDefault:"100"`
 	RequestsPerMinute    int      `env:"REQUESTS_PER_MINUTE" envDefault:"600"`
+	// A zero DatabasePoolSize selects database.DefaultPoolSize.
+	DatabasePoolSize int `env:"DATABASE_POOL_SIZE"`
 }
 
 func (c Config) validate() error {
@@ -32,6 +34,8 @@ func (c Config) validate() error {
 		return fmt.Errorf("REGISTRATIONS_PER_HOUR (%d) must be at least 1", c.RegistrationsPerHour)
 	case c.RequestsPerMinute < 1:
 		return fmt.Errorf("REQUESTS_PER_MINUTE (%d) must be at least 1", c.RequestsPerMinute)
+	case c.DatabasePoolSize < 0:
+		return fmt.Errorf("DATABASE_POOL_SIZE (%d) must not be negative", c.DatabasePoolSize)
 	default:
 		return nil
 	}

@@ -23,20 +23,25 @@ import (
 )
 
 const (
-	maxConnectionCount    = 16
+	// DefaultPoolSize is the number of connections that Open allows.
+	DefaultPoolSize = 16
+
 	defaultConnectTimeout = 3 * time.Second
 	maxConnectionAge      = 30 * time.Minute
 )
 
 // Open connects to the database at databaseURL and verifies that it responds.
-func Open(databaseURL string) (*gorm.DB, error) {
+func Open(databaseURL string) (*gorm.DB, error) { return OpenPool(databaseURL, DefaultPoolSize) }
+
+// OpenPool is Open with at most poolSize connections.
+func OpenPool(databaseURL string, poolSize int) (*gorm.DB, error) {
 	config, err := parseURL(databaseURL)
 	if err != nil {
 		return nil, err
 	}
 	pool := stdlib.OpenDB(*config, stdlib.OptionAfterConnect(scanTimesAsUTC))
-	pool.SetMaxOpenConns(maxConnectionCount)
-	pool.SetMaxIdleConns(maxConnectionCount)
+	pool.SetMaxOpenConns(poolSize)
+	pool.SetMaxIdleConns(poolSize)
 	pool.SetConnMaxLifetime(maxConnectionAge)
 
 	db, err := gorm.Open(postgres.New(postgres.Config{Conn: pool}), &gorm.Config{

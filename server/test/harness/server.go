@@ -24,6 +24,8 @@ const (
 	// waitTimeout bounds every wait. It is generous because it only matters when a test fails.
 	waitTimeout  = 30 * time.Second
 	pollInterval = 20 * time.Millisecond
+	// With its LISTEN connection, an instance holds at most databasePoolSize + 1 connections.
+	databasePoolSize = 6
 )
 
 // Server is one instance. Instances added with AddInstance share everything except App and URL.
@@ -57,6 +59,7 @@ func NewServer(t *testing.T, overrides ...func(*app.Options)) *Server {
 			JWTSecret:            JWTSecret,
 			RegistrationsPerHour: 1000,
 			RequestsPerMinute:    100_000,
+			DatabasePoolSize:     databasePoolSize,
 		},
 		Logger:           slog.New(slog.NewJSONHandler(server.Log, nil)),
 		Now:              server.Clock.Now,

@@ -10,14 +10,17 @@ import (
 	"net/url"
 	"os"
 	"strings"
+	"time"
 
-	"github.com/hibiken/asynq"
 	"github.com/jackc/pgx/v5"
 	"github.com/jackc/pgx/v5/pgconn"
 	"github.com/redis/go-redis/v9"
 )
 
-const unknownDatabaseCode = "3D000"
+const (
+	unknownDatabaseCode = "3D000"
+	connectTimeout      = 15 * time.Second
+)
 
 func GetDatabaseURL() string {
 	return cmp.Or(os.Getenv("DATABASE_URL"), "postgres://postgres:postgres@localhost:5432/wardline_dev")
@@ -29,11 +32,11 @@ func GetRedisURL() string {
 
 // CheckRedis returns a one-line error that names REDIS_URL when Redis does not respond.
 func CheckRedis() error {
-	options, err := asynq.ParseRedisURI(GetRedisURL())
+	options, err := redis.ParseURL(GetRedisURL())
 	if err == nil {
-		client := asynq.NewClient(options)
+		client := redis.NewClient(options)
 		defer client.Close()
-		err = client.Ping()
+		err = client.Ping(context.Background()).Err()
 	}
 	if err != nil {
 		return fmt.Errorf("cannot reach Redis; start it or set REDIS_URL (%w)", err)
@@ -41,9 +44,12 @@ func CheckRedis() error {
 	return nil
 }
 
+// CheckPostgreSQL returns a one-line error that names DATABASE_URL when PostgreSQL does not respond.
+func CheckPostgreSQL() error { return executeStatement(context.Background(), "SELECT 1") }
+
 // EnsureDatabase creates the database that DATABASE_URL names, unless it exists.
 func EnsureDatabase(ctx context.Context) error {
-	connection, err := pgx.Connect(ctx, GetDatabaseURL())
+	connection, err := openConnection(ctx, GetDatabaseURL())
 	if err == nil {
 		return connection.Close(ctx)
 	}
@@ -73,10 +79,11 @@ func CreateScratchDatabase(ctx context.Context) (ScratchDatabase, error) {
 // Drop removes the database and its job queues.
 func (d ScratchDatabase) Drop() error {
 	ctx := context.Background()
-	return errors.Join(executeStatement(ctx, "DROP DATABASE "+d.Name+" WITH (FORCE)"), d.deleteQueues(ctx))
+	return errors.Join(executeStatement(ctx, "DROP DATABASE "+d.Name+" WITH (FORCE)"), d.DeleteQueues(ctx))
 }
 
-func (d ScratchDatabase) deleteQueues(ctx context.Context) error {
+// DeleteQueues removes the Redis keys of this database's job queues, and no others.
+func (d ScratchDatabase) DeleteQueues(ctx context.Context) error {
 	options, err := redis.ParseURL(GetRedisURL())
 	if err != nil {
 		return err
@@ -106,12 +113,18 @@ func executeStatement(ctx context.Context, statement string) error {
 	if err != nil {
 		return err
 	}
-	connection, err := pgx.Connect(ctx, maintenanceURL)
+	connection, err := openConnection(ctx, maintenanceURL)
 	if err != nil {
 		return describeConnectionError(err)
 	}
 	_, err = connection.Exec(ctx, statement)
 	return errors.Join(err, connection.Close(ctx))
+}
+
+func openConnection(ctx context.Context, databaseURL string) (*pgx.Conn, error) {
+	ctx, cancel := context.WithTimeout(ctx, connectTimeout)
+	defer cancel()
+	return pgx.Connect(ctx, databaseURL)
 }
 
 func describeConnectionError(err error) error {
