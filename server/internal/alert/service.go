@@ -61,9 +61,11 @@ func (s *Service) ListOfPublish(ctx context.Context, hospitalID uuid.UUID, versi
 // CountUnread stops counting at maxUnreadCount, so that its cost does not grow with the user's history.
 func (s *Service) CountUnread(ctx context.Context, actor model.Actor) (int, error) {
 	var unreadCount int
-	err := s.DB.WithContext(ctx).
-		Raw("SELECT count(*) FROM (SELECT FROM alerts WHERE user_id = ? AND NOT read LIMIT ?) unread", actor.UserID, maxUnreadCount).
-		Scan(&unreadCount).Error
+	err := s.DB.WithContext(ctx).Raw(`
+		SELECT count(*) FROM (
+			SELECT FROM alerts JOIN projects ON projects.id = alerts.project_id
+			WHERE user_id = ? AND team_id = ? AND NOT read LIMIT ?
+		) unread`, actor.UserID, actor.TeamID, maxUnreadCount).Scan(&unreadCount).Error
 	return unreadCount, err
 }
 

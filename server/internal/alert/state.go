@@ -54,7 +54,8 @@ func classifyChange(before, after watchedState) model.AlertKind {
 		return model.AlertDiversionChanged
 	case before.hasSpecialty && !after.hasSpecialty:
 		return model.AlertSpecialtyChanged
-	case isSignificantBedChange(before.openBeds, after.openBeds):
+	case before.diversion == nil, isSignificantBedChange(before.openBeds, after.openBeds):
+		// A first publish is significant even without the watched unit, because it then rules the hospital out.
 		return model.AlertBedsChanged
 	default:
 		return ""

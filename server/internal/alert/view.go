@@ -61,7 +61,7 @@ func (v *View) FormatTitle() string {
 		return "Now " + string(v.AfterDiversion)
 	case before.hasSpecialty && !after.hasSpecialty:
 		return v.Specialty.Label() + " unavailable"
-	case !model.HaveEqualValues(before.openBeds, after.openBeds):
+	case before.diversion == nil, !model.HaveEqualValues(before.openBeds, after.openBeds):
 		return v.formatBedChange()
 	default:
 		return v.Specialty.Label() + " available"
@@ -70,6 +70,8 @@ func (v *View) FormatTitle() string {
 
 func (v *View) formatBedChange() string {
 	switch before, after := v.BeforeOpenBeds, v.AfterOpenBeds; {
+	case before == nil && after == nil:
+		return fmt.Sprintf("No %s unit", bedTypeLabels[v.BedType])
 	case after == nil:
 		return fmt.Sprintf("No %s unit any more", bedTypeLabels[v.BedType])
 	case *after == 0:
