@@ -2,6 +2,7 @@ package hospital
 
 import (
 	"context"
+	"slices"
 	"time"
 
 	"github.com/google/uuid"
@@ -18,13 +19,22 @@ const (
 	maxDailyOutcomeCount = 10
 )
 
+// LockOutcomes serializes the outcome writes of each hospital until the transaction ends. A transaction calls it
+// once, before its first outcome write. The locks are acquired in sorted order, so two callers cannot deadlock.
+func LockOutcomes(tx *gorm.DB, hospitalIDs uuid.UUIDs) error {
+	for _, hospitalID := range slices.Sorted(slices.Values(hospitalIDs.Strings())) {
+		if err := database.AcquireLock(tx, "outcomes:"+hospitalID); err != nil {
+			return err
+		}
+	}
+	return nil
+}
+
 // AddOutcome stores the outcome and decides whether it counts toward the probability.
+// The daily limit relies on the caller having called LockOutcomes.
 func AddOutcome(tx *gorm.DB, outcome model.ContactOutcome) error {
 	isDecision := outcome.Outcome == model.OutcomeAccepted || outcome.Outcome == model.OutcomeDeclined
 	if isDecision && outcome.ReceivedAt.Sub(outcome.At) < outcomeWindow {
-		if err := database.AcquireLock(tx, "outcomes:"+outcome.TeamID.String()+outcome.HospitalID.String()); err != nil {
-			return err
-		}
 		var dailyCount int64
 		err := tx.Model(&model.ContactOutcome{}).
 			Where("team_id = ? AND hospital_id = ? AND is_counted", outcome.TeamID, outcome.HospitalID).

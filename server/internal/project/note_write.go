@@ -29,7 +29,10 @@ func (w noteWrite) apply() error {
 	if err != nil {
 		return err
 	}
-	for _, step := range []func() error{w.deleteOldOutcome, w.writeNote, w.writeOutcome, w.watchHospital, w.recordAudit} {
+	steps := []func() error{
+		w.lockOutcomes, w.deleteOldOutcome, w.writeNote, w.writeOutcome, w.announceOutcomes, w.watchHospital, w.recordAudit,
+	}
+	for _, step := range steps {
 		if err := step(); err != nil {
 			return err
 		}
@@ -79,6 +82,16 @@ func (w noteWrite) getNewOutcome() model.Outcome {
 	return model.GetOrDefault(w.after.Outcome, "")
 }
 
+func (w noteWrite) lockOutcomes() error {
+	var hospitalIDs uuid.UUIDs
+	for _, note := range []*model.Note{w.before, w.after} {
+		if note != nil && note.Outcome != nil && note.HospitalID != nil {
+			hospitalIDs = append(hospitalIDs, *note.HospitalID)
+		}
+	}
+	return hospital.LockOutcomes(w.tx, hospitalIDs)
+}
+
 func (w noteWrite) deleteOldOutcome() error {
 	if w.before == nil || haveSameOutcome(w.before, w.after) {
 		return nil
@@ -108,9 +121,6 @@ func (w noteWrite) writeOutcome() error {
 	var declineReason *model.DeclineReason
 	if isShared(note) {
 		declineReason = note.DeclineReason
-		if err := database.Notify(w.tx, database.Event{Kind: database.EventOutcomeShared, SubjectID: *note.HospitalID}); err != nil {
-			return err
-		}
 	}
 	if haveSameOutcome(w.before, note) {
 		return w.tx.Model(&model.ContactOutcome{}).Where("note_id = ?", note.ID).Update("decline_reason", declineReason).Error
@@ -127,6 +137,19 @@ func (w noteWrite) writeOutcome() error {
 		At:            note.CreatedAt,
 		ReceivedAt:    w.now,
 	})
+}
+
+// announceOutcomes includes the old outcome's hospital, because removing an outcome changes a probability too.
+func (w noteWrite) announceOutcomes() error {
+	for _, note := range []*model.Note{w.before, w.after} {
+		if !isShared(note) || note.Outcome == nil {
+			continue
+		}
+		if err := database.Notify(w.tx, database.Event{Kind: database.EventOutcomeShared, SubjectID: *note.HospitalID}); err != nil {
+			return err
+		}
+	}
+	return nil
 }
 
 // watchHospital watches the hospital of a pending or accepted outcome when the team first sees that outcome.
