@@ -25,6 +25,7 @@ type BedCount struct {
 }
 
 // GetBedHistory returns each change of the open-bed count, starting with the count in force when the period began.
+// A unit has no counts before it is first published, and 0 open beds once it is removed.
 func (s *Service) GetBedHistory(ctx context.Context, actor model.Actor, hospitalID uuid.UUID, bedType model.BedType) (BedHistory, error) {
 	if err := actor.RequireNotSuspended(); err != nil {
 		return BedHistory{}, err
@@ -36,13 +37,17 @@ func (s *Service) GetBedHistory(ctx context.Context, actor model.Actor, hospital
 	now := s.Now()
 	history := BedHistory{From: now.Add(-historyPeriod), To: now}
 	err := db.Raw(`
-		SELECT greatest(published_at, @from) AS at, CAST(open_beds ->> @bedType AS integer) AS open_beds
-		FROM status_reports
-		WHERE hospital_id = @hospitalID AND open_beds ->> @bedType IS NOT NULL
-		  AND published_at >= (
-			SELECT coalesce(max(published_at), @from) FROM status_reports
-			WHERE hospital_id = @hospitalID AND published_at <= @from
-		  )
+		WITH reports AS (
+			SELECT published_at, CAST(open_beds ->> @bedType AS integer) AS open_beds
+			FROM status_reports
+			WHERE hospital_id = @hospitalID AND published_at >= (
+				SELECT coalesce(max(published_at), @from) FROM status_reports
+				WHERE hospital_id = @hospitalID AND published_at <= @from
+			)
+		)
+		SELECT greatest(published_at, @from) AS at, coalesce(open_beds, 0) AS open_beds
+		FROM reports
+		WHERE published_at >= (SELECT min(published_at) FROM reports WHERE open_beds IS NOT NULL)
 		ORDER BY published_at`,
 		map[string]any{"hospitalID": hospitalID, "bedType": bedType, "from": history.From}).Scan(&history.Counts).Error
 	history.Counts = slices.CompactFunc(history.Counts, func(first, second BedCount) bool {

@@ -21,14 +21,17 @@ type Match struct {
 // IsUnconfirmed reports that the hospital is not reporting and its directory entry does not list the need.
 func (m *Match) IsUnconfirmed() bool { return m.Probability == nil }
 
+// fromCapacitySQL takes the bed type twice.
+const fromCapacitySQL = `
+	FROM hospitals
+	LEFT JOIN units ON units.hospital_id = hospitals.id AND units.bed_type = ?
+	LEFT JOIN outcome_counts ON outcome_counts.hospital_id = hospitals.id AND outcome_counts.bed_type = ?`
+
 const selectMatchesSQL = `
 	SELECT hospitals.id, name, type, city, state, lat, lng, main_phone, transfer_phone, specialties, is_delisted,
 	       diversion, diversion_reason, status_updated_at,
 	       units.id IS NOT NULL, open_beds, units.updated_at, coalesce(accepted_count, 0), coalesce(declined_count, 0)
-	FROM hospitals
-	LEFT JOIN units ON units.hospital_id = hospitals.id AND units.bed_type = ?
-	LEFT JOIN outcome_counts ON outcome_counts.hospital_id = hospitals.id AND outcome_counts.bed_type = ?
-	WHERE `
+	` + fromCapacitySQL + " WHERE "
 
 // findMatches assesses the hospitals that meet the SQL condition.
 // It scans rows directly, because reflection would dominate the cost of a wide search.

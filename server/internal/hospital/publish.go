@@ -139,7 +139,8 @@ func announcePublish(tx *gorm.DB, before, after Detail) error {
 func toAlertStatus(detail Detail) alert.Status {
 	status := alert.Status{OpenBeds: indexOpenBeds(detail.Units), Specialties: detail.Hospital.Specialties}
 	if detail.Hospital.IsReporting() {
-		status.Diversion = &detail.Hospital.Diversion
+		diversion, _ := detail.Hospital.EffectiveDiversion()
+		status.Diversion = &diversion
 	}
 	return status
 }

@@ -88,8 +88,7 @@ func loadCapacity(db *gorm.DB, hospitalID uuid.UUID, bedType model.BedType) (Cap
 	var capacity Capacity
 	err := db.Raw(`
 		SELECT units.id IS NOT NULL AS has_unit, open_beds, updated_at AS beds_updated_at, accepted_count, declined_count
-		FROM units FULL JOIN outcome_counts USING (hospital_id, bed_type)
-		WHERE hospital_id = ? AND bed_type = ?`, hospitalID, bedType).Scan(&capacity).Error
+		`+fromCapacitySQL+" WHERE hospitals.id = ?", bedType, bedType, hospitalID).Scan(&capacity).Error
 	return capacity, err
 }
 
