@@ -24,7 +24,7 @@ func newAuditCommand() *cobra.Command {
 	flags.TextVar(&filter.ID, "id", uuid.Nil, "only events whose actor, team or subject has this `UUID`")
 	flags.StringVar((*string)(&filter.Action), "action", "", "only events with this action, such as member.removed")
 	flags.TimeVar(&filter.Since, "since", time.Time{}, []string{time.DateOnly, time.RFC3339}, "only events from this date or RFC 3339 time")
-	flags.IntVar(&filter.Limit, "limit", 1000, "maximum event count; -1 lists all")
+	flags.IntVar(&filter.Limit, "limit", 1000, "maximum event count; 0 lists all")
 	return newGroupCommand("audit", "Read the audit log", list)
 }
 

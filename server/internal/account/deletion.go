@@ -10,6 +10,7 @@ import (
 	"wardline/server/internal/model"
 	"wardline/server/internal/notification"
 	"wardline/server/internal/outbox"
+	"wardline/server/internal/ratelimit"
 	"wardline/server/internal/session"
 	"wardline/server/internal/team"
 
@@ -24,6 +25,11 @@ const (
 
 // RequestDeletion ends every session. Repeating the request does not postpone the deletion.
 func (s *Service) RequestDeletion(ctx context.Context, actor model.Actor) error {
+	// Each request sends a mail to an unverified address.
+	quota := ratelimit.Quota{Key: "requestDeletion:" + actor.UserID.String(), Limit: 5, Window: 24 * time.Hour}
+	if err := s.Limiter.Consume(ctx, quota); err != nil {
+		return err
+	}
 	return s.DB.WithContext(ctx).Transaction(func(tx *gorm.DB) error {
 		err := tx.Model(&model.User{ID: actor.UserID}).Where("deletion_requested_at IS NULL").
 			Update("deletion_requested_at", s.Now()).Error
@@ -55,10 +61,10 @@ func (s *Service) CancelDeletion(ctx context.Context, actor model.Actor) error {
 func (s *Service) DeleteDueAccounts(ctx context.Context) error {
 	db := s.DB.WithContext(ctx)
 	now := s.Now()
-	var userIDs []uuid.UUID
-	err := filterDueUsers(db, now).Model(&model.User{}).Pluck("id", &userIDs).Error
-	for _, userID := range userIDs {
-		err = errors.Join(err, db.Transaction(func(tx *gorm.DB) error { return deleteAccount(tx, userID, now) }))
+	var users []model.User
+	err := filterDueUsers(db, now).Select("id", "team_id").Find(&users).Error
+	for _, user := range users {
+		err = errors.Join(err, db.Transaction(func(tx *gorm.DB) error { return deleteAccount(tx, user.ID, user.TeamID, now) }))
 	}
 	return err
 }
@@ -67,10 +73,17 @@ func filterDueUsers(db *gorm.DB, now time.Time) *gorm.DB {
 	return db.Where("deletion_requested_at <= ?", now.Add(-deletionDelay))
 }
 
-func deleteAccount(tx *gorm.DB, userID uuid.UUID, now time.Time) error {
+func deleteAccount(tx *gorm.DB, userID uuid.UUID, teamID *uuid.UUID, now time.Time) error {
+	if teamID != nil {
+		if err := team.Lock(tx, *teamID); err != nil {
+			return err
+		}
+	}
 	// The row is absent when the user has cancelled or another instance has deleted it meanwhile.
+	// A user whose team has changed is left to the next run.
 	var user model.User
-	if result := filterDueUsers(database.LockRows(tx), now).Find(&user, "id = ?", userID); result.RowsAffected == 0 {
+	result := filterDueUsers(database.LockRows(tx), now).Find(&user, "id = ? AND team_id IS NOT DISTINCT FROM ?", userID, teamID)
+	if result.RowsAffected == 0 {
 		return result.Error
 	}
 	if user.TeamID != nil {

@@ -25,7 +25,10 @@ const (
 	resetMailTimeout = time.Hour
 )
 
-var errInvalidResetCode = model.NewError(model.CodeInvalidResetCode, "code is incorrect, used or expired")
+var (
+	errInvalidResetCode = model.NewError(model.CodeInvalidResetCode, "code is incorrect, used or expired")
+	errWrongPassword    = model.NewError(model.CodeWrongPassword, "currentPassword is incorrect")
+)
 
 // ChangePassword ends every session except the actor's.
 func (s *Service) ChangePassword(ctx context.Context, actor model.Actor, currentPassword, newPassword string) error {
@@ -36,16 +39,25 @@ func (s *Service) ChangePassword(ctx context.Context, actor model.Actor, current
 			return err
 		}
 		if !s.Hasher.Verify(user.PasswordHash, currentPassword) {
-			return model.NewError(model.CodeWrongPassword, "currentPassword is incorrect")
+			return errWrongPassword
 		}
 		passwordHash, err := s.Hasher.Hash(newPassword)
 		if err != nil {
 			return err
 		}
 		return s.DB.WithContext(ctx).Transaction(func(tx *gorm.DB) error {
+			if _, err := lockVerifiedUser(tx, user, errWrongPassword); err != nil {
+				return err
+			}
 			return replacePassword(tx, actor, passwordHash, audit.PasswordChanged)
 		})
 	})
+}
+
+// lockVerifiedUser returns the user's current row, or changedError when a new password committed during the verification.
+func lockVerifiedUser(tx *gorm.DB, user model.User, changedError error) (model.User, error) {
+	query := database.LockRows(tx).Where("id = ? AND password_hash = ?", user.ID, user.PasswordHash)
+	return database.FindOne[model.User](query, changedError)
 }
 
 func replacePassword(tx *gorm.DB, actor model.Actor, passwordHash string, action audit.Action) error {
@@ -67,6 +79,8 @@ func (s *Service) RequestPasswordReset(ctx context.Context, email, clientAddress
 	err := s.Limiter.Consume(ctx,
 		ratelimit.Quota{Key: "resetRequest:account:" + clientAddress + " " + email, Limit: 5, Window: time.Hour},
 		ratelimit.Quota{Key: "resetRequest:address:" + clientAddress, Limit: 100, Window: time.Hour},
+		// Each code allows maxResetAttemptCount guesses, so this bounds an attacker who has many addresses.
+		ratelimit.Quota{Key: "resetRequest:recipient:" + email, Limit: 20, Window: time.Hour},
 	)
 	if err != nil {
 		return err
@@ -99,18 +113,22 @@ func (s *Service) SendPasswordResetMail(ctx context.Context, entry outbox.Entry)
 	if err != nil {
 		return err
 	}
-	update := db.Model(&model.PasswordReset{ID: entry.SubjectID}).
-		Updates(map[string]any{"code_hash": codeHash, "expires_at": s.Now().Add(resetCodeLifetime)})
-	if err := database.RequireAffectedRows(update, outbox.ErrObsolete); err != nil {
+	reset := model.PasswordReset{ID: entry.SubjectID}
+	if err := database.RequireAffectedRows(db.Model(&reset).Update("code_hash", codeHash), outbox.ErrObsolete); err != nil {
 		return err
 	}
-	return s.Mailer.Send(ctx, notification.Mail{
+	err = s.Mailer.Send(ctx, notification.Mail{
 		To:         user.Email,
 		Subject:    "Your password reset code",
 		Paragraphs: []string{"Enter this code in Wardline to choose a new password. It works once, for 15 minutes."},
 		Code:       code,
 		Footer:     "If you did not ask for it, ignore this mail. Your password stays the same.",
 	})
+	if err != nil {
+		return err
+	}
+	// Only a delivery starts the code's lifetime, so failed attempts cannot postpone resetMailTimeout.
+	return db.Model(&reset).Update("expires_at", s.Now().Add(resetCodeLifetime)).Error
 }
 
 type ResetInput struct {

@@ -86,9 +86,7 @@ func (s *Service) SignIn(ctx context.Context, input SignInInput) (credentials Cr
 			return err
 		}
 		return s.DB.WithContext(ctx).Transaction(func(tx *gorm.DB) (err error) {
-			// A password change that committed during the comparison must not be followed by this session.
-			unchangedUser := database.LockRows(tx).Where("id = ? AND password_hash = ?", user.ID, user.PasswordHash)
-			if credentials.User, err = database.FindOne[model.User](unchangedUser, errInvalidCredentials); err != nil {
+			if credentials.User, err = lockVerifiedUser(tx, user, errInvalidCredentials); err != nil {
 				return err
 			}
 			credentials.Token, err = s.Sessions.Start(tx, credentials.User, input.DeviceName)

@@ -2,6 +2,7 @@
 package audit
 
 import (
+	"cmp"
 	"time"
 
 	"github.com/google/uuid"
@@ -80,7 +81,8 @@ type Filter struct {
 
 // ListEvents returns the newest matching events first.
 func ListEvents(db *gorm.DB, filter Filter) ([]Event, error) {
-	query := db.Where("at >= ?", filter.Since).Order("id DESC").Limit(filter.Limit)
+	const noLimit = -1
+	query := db.Where("at >= ?", filter.Since).Order("id DESC").Limit(cmp.Or(filter.Limit, noLimit))
 	if filter.ID != uuid.Nil {
 		query = query.Where("? IN (actor_id, team_id, subject_id)", filter.ID)
 	}

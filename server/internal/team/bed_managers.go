@@ -47,6 +47,9 @@ func (s *Service) RevokeBedManager(ctx context.Context, actor model.Actor, membe
 		if err != nil {
 			return err
 		}
+		if member.HospitalID == nil && member.RequestedHospitalID == nil {
+			return nil
+		}
 		if err := setManagedHospital(tx, member, nil); err != nil {
 			return err
 		}

@@ -90,7 +90,7 @@ func (s *Service) UnlinkHospital(ctx context.Context, sourceID string) error {
 		if hospital.TeamID == nil {
 			return model.NewError(model.CodeNotFound, "hospital %s belongs to no team", sourceID)
 		}
-		if err := lockTeam(tx, *hospital.TeamID); err != nil {
+		if err := Lock(tx, *hospital.TeamID); err != nil {
 			return err
 		}
 		if err := revokeAllManagers(tx, hospital.ID); err != nil {
@@ -110,6 +110,9 @@ func revokeAllManagers(tx *gorm.DB, hospitalID uuid.UUID) error {
 	}
 	for _, manager := range managers {
 		if err := setManagedHospital(tx, manager, nil); err != nil {
+			return err
+		}
+		if err := audit.RecordWithoutActor(tx, manager.TeamID, audit.BedManagerRevoked, manager.ID); err != nil {
 			return err
 		}
 	}

@@ -2,11 +2,13 @@ package team
 
 import (
 	"context"
+	"time"
 
 	"wardline/server/internal/audit"
 	"wardline/server/internal/database"
 	"wardline/server/internal/model"
 	"wardline/server/internal/outbox"
+	"wardline/server/internal/ratelimit"
 	"wardline/server/internal/secret"
 	"wardline/server/internal/session"
 
@@ -23,6 +25,14 @@ var errAlreadyInTeam = model.NewError(model.CodeAlreadyInTeam, "the user is alre
 
 // Create makes the actor the admin of a new team.
 func (s *Service) Create(ctx context.Context, actor model.Actor, name string) (detail Detail, err error) {
+	if actor.TeamID != nil {
+		return Detail{}, errAlreadyInTeam
+	}
+	// Each new team starts with unused invitation and outcome quotas.
+	quota := ratelimit.Quota{Key: "createTeam:" + actor.UserID.String(), Limit: 5, Window: 24 * time.Hour}
+	if err := s.Limiter.Consume(ctx, quota); err != nil {
+		return Detail{}, err
+	}
 	err = s.DB.WithContext(ctx).Transaction(func(tx *gorm.DB) error {
 		inviteCode, err := generateInviteCode(tx)
 		if err != nil {
@@ -70,7 +80,7 @@ func findJoinableTeam(tx *gorm.DB, inviteCode string) (model.Team, error) {
 }
 
 func (s *Service) addMember(tx *gorm.DB, userID, teamID uuid.UUID, role model.Role) (Detail, error) {
-	if err := lockTeam(tx, teamID); err != nil {
+	if err := Lock(tx, teamID); err != nil {
 		return Detail{}, err
 	}
 	result := tx.Model(&model.User{}).Where("id = ? AND team_id IS NULL", userID).
@@ -84,24 +94,24 @@ func (s *Service) addMember(tx *gorm.DB, userID, teamID uuid.UUID, role model.Ro
 	if err := session.AnnounceAccessChange(tx, userID); err != nil {
 		return Detail{}, err
 	}
-	detail, err := loadDetail(tx, teamID, role)
+	detail, err := loadDetail(tx, teamID, userID)
 	if len(detail.Members) > maxMemberCount {
 		return Detail{}, model.NewError(model.CodeTeamFull, "a team has at most %d members", maxMemberCount)
 	}
 	return detail, err
 }
 
-func (s *Service) ReplaceInviteCode(ctx context.Context, actor model.Actor) (Detail, error) {
-	err := s.runAsAdmin(ctx, actor, func(tx *gorm.DB, teamID uuid.UUID) error {
+func (s *Service) ReplaceInviteCode(ctx context.Context, actor model.Actor) (detail Detail, err error) {
+	err = s.runAsAdmin(ctx, actor, func(tx *gorm.DB, teamID uuid.UUID) error {
 		if err := replaceInviteCode(tx, teamID); err != nil {
+			return err
+		}
+		if detail, err = loadDetail(tx, teamID, actor.UserID); err != nil {
 			return err
 		}
 		return audit.Record(tx, actor, audit.InviteCodeReplaced, teamID)
 	})
-	if err != nil {
-		return Detail{}, err
-	}
-	return s.Get(ctx, actor)
+	return detail, err
 }
 
 func replaceInviteCode(tx *gorm.DB, teamID uuid.UUID) error {

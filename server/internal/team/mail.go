@@ -33,7 +33,8 @@ func (s *Service) Invite(ctx context.Context, actor model.Actor, email, clientAd
 	if err != nil {
 		return err
 	}
-	return s.DB.WithContext(ctx).Transaction(func(tx *gorm.DB) error {
+	// Without the team's lock, an admin who is being removed could have the next invite code mailed to them.
+	return s.runAsAdmin(ctx, actor, func(tx *gorm.DB, teamID uuid.UUID) error {
 		invitation := model.Invitation{ID: uuid.New(), TeamID: teamID, SenderID: actor.UserID, Email: email, CreatedAt: s.Now()}
 		if err := tx.Create(&invitation).Error; err != nil {
 			return err

@@ -20,7 +20,7 @@ func isAdmin(user model.User) bool { return user.Role == model.RoleAdmin }
 func (s *Service) MakeAdmin(ctx context.Context, actor model.Actor, memberID uuid.UUID) error {
 	return s.runAsAdmin(ctx, actor, func(tx *gorm.DB, teamID uuid.UUID) error {
 		member, err := findMember(tx, teamID, memberID)
-		if err != nil {
+		if err != nil || isAdmin(member) {
 			return err
 		}
 		if err := tx.Model(&member).Update("role", model.RoleAdmin).Error; err != nil {
@@ -60,7 +60,7 @@ func (s *Service) RemoveMember(ctx context.Context, actor model.Actor, memberID 
 // It appoints an admin when none remains, and archives the team when no member remains.
 func DetachMember(tx *gorm.DB, member model.User, now time.Time) error {
 	teamID := *member.TeamID
-	if err := lockTeam(tx, teamID); err != nil {
+	if err := Lock(tx, teamID); err != nil {
 		return err
 	}
 	if err := endMembership(tx, member); err != nil {

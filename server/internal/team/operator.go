@@ -34,7 +34,7 @@ func (s *Service) ListSummaries(ctx context.Context) ([]Summary, error) {
 // Suspend blocks the team's members and feed keys, and removes its outcomes from every probability.
 func (s *Service) Suspend(ctx context.Context, teamID uuid.UUID) error {
 	return s.DB.WithContext(ctx).Transaction(func(tx *gorm.DB) error {
-		if err := lockTeam(tx, teamID); err != nil {
+		if err := Lock(tx, teamID); err != nil {
 			return err
 		}
 		if err := tx.Model(&model.Team{ID: teamID}).Update("suspended_at", s.Now()).Error; err != nil {

@@ -3,6 +3,7 @@ package team
 
 import (
 	"context"
+	"slices"
 	"time"
 
 	"wardline/server/internal/database"
@@ -13,6 +14,8 @@ import (
 	"github.com/google/uuid"
 	"gorm.io/gorm"
 )
+
+var errNoLongerMember = model.NewError(model.CodeTeamRequired, "the user was removed from the team during the request")
 
 type Service struct {
 	DB      *gorm.DB
@@ -33,18 +36,23 @@ func (s *Service) Get(ctx context.Context, actor model.Actor) (Detail, error) {
 	if err != nil {
 		return Detail{}, err
 	}
-	return loadDetail(s.DB.WithContext(ctx), teamID, actor.Role)
+	return loadDetail(s.DB.WithContext(ctx), teamID, actor.UserID)
 }
 
-func loadDetail(db *gorm.DB, teamID uuid.UUID, readerRole model.Role) (detail Detail, err error) {
+// loadDetail reads the members after the invite code, so a reader never gets the code that their own removal generated.
+func loadDetail(db *gorm.DB, teamID, readerID uuid.UUID) (detail Detail, err error) {
 	if detail.Team, err = findTeam(db, teamID); err != nil {
 		return Detail{}, err
 	}
-	if readerRole != model.RoleAdmin {
-		detail.Team.InviteCode = ""
-	}
 	if detail.Members, err = listMembers(db, teamID); err != nil {
 		return Detail{}, err
+	}
+	readerIndex := slices.IndexFunc(detail.Members, func(member model.User) bool { return member.ID == readerID })
+	if readerIndex < 0 {
+		return Detail{}, errNoLongerMember
+	}
+	if !isAdmin(detail.Members[readerIndex]) {
+		detail.Team.InviteCode = ""
 	}
 	err = db.Order("name, id").Find(&detail.Hospitals, "team_id = ?", teamID).Error
 	return detail, err
@@ -54,8 +62,12 @@ func findTeam(db *gorm.DB, teamID uuid.UUID) (model.Team, error) {
 	return database.FindOne[model.Team](db.Where("id = ?", teamID), model.NewError(model.CodeNotFound, "no team has id %s", teamID))
 }
 
+func filterMember(db *gorm.DB, teamID, userID uuid.UUID) *gorm.DB {
+	return db.Where("id = ? AND team_id = ?", userID, teamID)
+}
+
 func findMember(db *gorm.DB, teamID, userID uuid.UUID) (model.User, error) {
-	return database.FindOne[model.User](db.Where("id = ? AND team_id = ?", userID, teamID), model.NewNotFoundError("member"))
+	return database.FindOne[model.User](filterMember(db, teamID, userID), model.NewNotFoundError("member"))
 }
 
 // listMembers returns the longest-standing member first.
@@ -65,8 +77,9 @@ func listMembers(db *gorm.DB, teamID uuid.UUID) ([]model.User, error) {
 	return members, err
 }
 
-// lockTeam serializes the changes to a team's members and hospitals, and announces them at commit.
-func lockTeam(tx *gorm.DB, teamID uuid.UUID) error {
+// Lock serializes the changes to a team's members and hospitals, and announces them at commit.
+// To avoid a deadlock, a transaction takes it before it locks one of those members or hospitals.
+func Lock(tx *gorm.DB, teamID uuid.UUID) error {
 	if _, err := findTeam(database.LockRows(tx), teamID); err != nil {
 		return err
 	}
@@ -80,11 +93,11 @@ func (s *Service) runAsMember(ctx context.Context, actor model.Actor, write func
 		return err
 	}
 	return s.DB.WithContext(ctx).Transaction(func(tx *gorm.DB) error {
-		if err := lockTeam(tx, teamID); err != nil {
+		if err := Lock(tx, teamID); err != nil {
 			return err
 		}
 		// The actor may have been removed while this request waited for the lock.
-		if _, err := findMember(tx, teamID, actor.UserID); err != nil {
+		if _, err := database.FindOne[model.User](filterMember(tx, teamID, actor.UserID), errNoLongerMember); err != nil {
 			return err
 		}
 		return write(tx, teamID)
