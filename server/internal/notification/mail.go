@@ -5,6 +5,7 @@ import (
 	"embed"
 	"errors"
 	htmltemplate "html/template"
+	"regexp"
 	texttemplate "text/template"
 )
 
@@ -24,6 +25,17 @@ type Mail struct {
 	// Code is shown prominently after the paragraphs.
 	Code   string `json:"code"`
 	Footer string `json:"footer"`
+}
+
+var controlCharacters = regexp.MustCompile(`[\p{Cc}\p{Zl}\p{Zp}]+`)
+
+// flattenParagraphs keeps a line break in a user's text from forging a paragraph or a code of the text part.
+func flattenParagraphs(paragraphs []string) []string {
+	flattened := make([]string, len(paragraphs))
+	for index, paragraph := range paragraphs {
+		flattened[index] = controlCharacters.ReplaceAllString(paragraph, " ")
+	}
+	return flattened
 }
 
 var (

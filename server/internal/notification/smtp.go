@@ -57,12 +57,13 @@ func NewSMTPMailer(config SMTPConfig) (*SMTPMailer, error) {
 
 // Send delivers the mail as text and HTML. Its errors never contain the recipient, so they are safe to log.
 func (m *SMTPMailer) Send(ctx context.Context, mail Mail) error {
-	message := gomail.NewMsg()
+	message := gomail.NewMsg(gomail.WithNoDefaultUserAgent())
 	message.FromMailAddress(m.from)
 	if message.To(mail.To) != nil {
 		return ErrUndeliverable
 	}
 	message.Subject(mail.Subject)
+	mail.Paragraphs = flattenParagraphs(mail.Paragraphs)
 	if err := message.SetBodyTextTemplate(textTemplate, mail); err != nil {
 		return err
 	}
