@@ -7,6 +7,7 @@ import (
 	"wardline/server/internal/hospital"
 	"wardline/server/internal/model"
 
+	"github.com/google/uuid"
 	"github.com/labstack/echo/v4"
 )
 
@@ -28,23 +29,37 @@ const feedRoute = "POST /hospitals/:id/beds"
 
 type actorKey struct{}
 
-func (h *Handlers) authenticate(next echo.HandlerFunc) echo.HandlerFunc {
+func needsToken(c echo.Context) bool { return isRouted(c) && !publicRoutes[getRoute(c)] }
+
+// identifyActor leaves the refusal of an invalid token to requireActor, so that the rate limit between them counts it.
+func (h *Handlers) identifyActor(next echo.HandlerFunc) echo.HandlerFunc {
 	return func(c echo.Context) error {
-		route := getRoute(c)
-		if publicRoutes[route] || !isRouted(c) {
+		if !needsToken(c) {
 			return next(c)
 		}
 		token := getBearerToken(c)
 		authenticateToken := h.Sessions.Authenticate
-		if route == feedRoute && strings.HasPrefix(token, hospital.APIKeyPrefix) {
+		if getRoute(c) == feedRoute && strings.HasPrefix(token, hospital.APIKeyPrefix) {
 			authenticateToken = h.Hospitals.AuthenticateAPIKey
 		}
 		ctx := c.Request().Context()
 		actor, err := authenticateToken(ctx, token)
+		if model.HasCode(err, model.CodeUnauthenticated) {
+			return next(c)
+		}
 		if err != nil {
 			return err
 		}
 		c.SetRequest(c.Request().WithContext(context.WithValue(ctx, actorKey{}, actor)))
+		return next(c)
+	}
+}
+
+func requireActor(next echo.HandlerFunc) echo.HandlerFunc {
+	return func(c echo.Context) error {
+		if needsToken(c) && getActor(c.Request().Context()).UserID == uuid.Nil {
+			return model.NewError(model.CodeUnauthenticated, "the bearer token is missing, invalid, expired or revoked")
+		}
 		return next(c)
 	}
 }

@@ -20,6 +20,8 @@ const maxBodyBytes = 64 << 10
 // textNormalizer applies the `mod` tags of the generated input types.
 var textNormalizer = modifiers.New()
 
+var errMalformedBody = model.NewError(model.CodeInvalidInput, "the request body is not a JSON object in UTF-8 with unique field names")
+
 // jsonBinder decodes a request body strictly: it refuses invalid UTF-8 and duplicate or unknown fields,
 // and names the field at fault.
 type jsonBinder struct{}
@@ -32,6 +34,9 @@ func (jsonBinder) Bind(target any, c echo.Context) error {
 	if err != nil {
 		return model.NewError(model.CodeInvalidInput, "the request body is incomplete")
 	}
+	if jsontext.Value(body).Kind() != '{' {
+		return errMalformedBody // Unmarshal would accept null as an empty object.
+	}
 	if err := json.Unmarshal(body, target, json.RejectUnknownMembers(true)); err != nil {
 		return convertDecodeError(err)
 	}
@@ -41,7 +46,7 @@ func (jsonBinder) Bind(target any, c echo.Context) error {
 func convertDecodeError(err error) error {
 	semanticError, isSemantic := errors.AsType[*json.SemanticError](err)
 	if !isSemantic || semanticError.JSONPointer == "" {
-		return model.NewError(model.CodeInvalidInput, "the request body is not a JSON object in UTF-8 with unique field names")
+		return errMalformedBody
 	}
 	field := formatFieldPath(semanticError.JSONPointer)
 	if errors.Is(err, json.ErrUnknownName) {

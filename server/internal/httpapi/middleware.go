@@ -39,11 +39,14 @@ func setSecurityHeaders(next echo.HandlerFunc) echo.HandlerFunc {
 // getRoute returns the method and route template, such as "GET /projects/:id".
 func getRoute(c echo.Context) string { return c.Request().Method + " " + c.Path() }
 
+// statusClientClosedRequest is nginx's status for a request that its client cancelled. It is logged and never sent.
+const statusClientClosedRequest = 499
+
 // observeRequests logs the route template and never the URL, whose query holds coordinates.
 func observeRequests(logger *slog.Logger, requestSeconds *prometheus.HistogramVec) echo.MiddlewareFunc {
 	return func(next echo.HandlerFunc) echo.HandlerFunc {
 		return func(c echo.Context) error {
-			startTime := time.Now()
+			startTime, connectionContext := time.Now(), c.Request().Context()
 			err := next(c)
 			if err != nil {
 				c.Error(err)
@@ -51,6 +54,9 @@ func observeRequests(logger *slog.Logger, requestSeconds *prometheus.HistogramVe
 			duration, status, route := time.Since(startTime), c.Response().Status, getRoute(c)
 			if !isRouted(c) {
 				route = "unknown" // A client chooses this method and path, so they must not become metric labels.
+			}
+			if status == http.StatusServiceUnavailable && connectionContext.Err() != nil {
+				status = statusClientClosedRequest
 			}
 			requestSeconds.WithLabelValues(route, strconv.Itoa(status)).Observe(duration.Seconds())
 

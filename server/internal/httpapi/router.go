@@ -63,8 +63,9 @@ func NewRouter(options RouterOptions) http.Handler {
 		}),
 		setSecurityHeaders,
 		prepareContext,
-		options.Handlers.authenticate,
+		options.Handlers.identifyActor,
 		limitRequestRate(options.RequestsPerMinute),
+		requireActor,
 	)
 	router.GET("/ws", echo.WrapHandler(options.Socket))
 
