@@ -14,20 +14,8 @@ import (
 
 type Service struct {
 	DB *gorm.DB
-}
 
-// GetVersion returns a value that changes whenever the result of ListEntries may have changed.
-func (s *Service) GetVersion(ctx context.Context) (string, error) {
-	var version string
-	err := s.DB.WithContext(ctx).Raw("SELECT version FROM directory_version").Scan(&version).Error
-	return version, err
-}
-
-// ListEntries returns every hospital that is not delisted.
-func (s *Service) ListEntries(ctx context.Context) ([]model.Hospital, error) {
-	var hospitals []model.Hospital
-	err := s.DB.WithContext(ctx).Where("NOT is_delisted").Order("name, id").Find(&hospitals).Error
-	return hospitals, err
+	snapshot snapshot
 }
 
 // Summary is the operator's view of a hospital.

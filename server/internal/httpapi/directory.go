@@ -2,13 +2,27 @@ package httpapi
 
 import (
 	"context"
+	"encoding/json"
+	"net/http"
 	"strings"
 
 	"wardline/server/internal/model"
 )
 
-// GetDirectory reads the version before the rows, so a concurrent import leaves the client an outdated ETag
-// and never outdated rows under a current one.
+// encodedDirectoryResponse sends cached JSON, where the generated response type would encode it for each request.
+type encodedDirectoryResponse struct {
+	etag    string
+	content []byte
+}
+
+func (r encodedDirectoryResponse) VisitGetDirectoryResponse(w http.ResponseWriter) error {
+	w.Header().Set("Content-Type", "application/json")
+	w.Header().Set("ETag", r.etag)
+	w.WriteHeader(http.StatusOK)
+	_, err := w.Write(r.content)
+	return err
+}
+
 func (h *Handlers) GetDirectory(ctx context.Context, request GetDirectoryRequestObject) (GetDirectoryResponseObject, error) {
 	version, err := h.Directory.GetVersion(ctx)
 	if err != nil {
@@ -18,11 +32,12 @@ func (h *Handlers) GetDirectory(ctx context.Context, request GetDirectoryRequest
 	if strings.Contains(model.GetOrDefault(request.Params.IfNoneMatch, ""), etag) {
 		return GetDirectory304Response{}, nil
 	}
-	hospitals, err := h.Directory.ListEntries(ctx)
-	return GetDirectory200JSONResponse{
-		Body:    Directory{Items: convertItems(hospitals, toDirectoryEntry)},
-		Headers: GetDirectory200ResponseHeaders{ETag: etag},
-	}, err
+	content, err := h.Directory.GetSnapshot(ctx, version, encodeDirectory)
+	return encodedDirectoryResponse{etag: etag, content: content}, err
+}
+
+func encodeDirectory(hospitals []model.Hospital) ([]byte, error) {
+	return json.Marshal(Directory{Items: convertItems(hospitals, toDirectoryEntry)})
 }
 
 func toDirectoryEntry(row model.Hospital) DirectoryEntry {
