@@ -58,32 +58,38 @@ func (s *Service) Import(ctx context.Context, path string, options ImportOptions
 	if err != nil {
 		return ImportReport{}, err
 	}
-	var plan importPlan
+	var report ImportReport
 	err = s.DB.WithContext(ctx).Transaction(func(tx *gorm.DB) (err error) {
-		if err := database.AcquireLock(tx, "directory import"); err != nil {
-			return err
-		}
-		if plan, err = planImport(tx, file); err != nil {
-			return err
-		}
-		if plan.report.InvalidCount > 0 && !options.SkipInvalid {
-			return ErrInvalidRows
-		}
-		if options.IsDryRun {
-			return nil
-		}
-		if len(plan.updates) > 0 {
-			if err := lockListings(tx, plan.updates); err != nil {
-				return err
-			}
-			// A first publish may have committed before the lock. It can only remove updates from the plan.
-			if plan, err = planImport(tx, file); err != nil {
-				return err
-			}
-		}
-		return writeListings(tx, slices.Concat(plan.additions, plan.updates))
+		report, err = importFile(tx, file, options)
+		return err
 	})
-	return plan.report, err
+	return report, err
+}
+
+// importFile locks only the hospitals that it changes, so the others can publish meanwhile.
+func importFile(tx *gorm.DB, file importfile.File, options ImportOptions) (ImportReport, error) {
+	if err := database.AcquireLock(tx, "directory import"); err != nil {
+		return ImportReport{}, err
+	}
+	plan, err := planImport(tx, file)
+	switch {
+	case err != nil:
+		return ImportReport{}, err
+	case plan.report.InvalidCount > 0 && !options.SkipInvalid:
+		return plan.report, ErrInvalidRows
+	case options.IsDryRun:
+		return plan.report, nil
+	}
+	if len(plan.updates) > 0 {
+		if err := lockListings(tx, plan.updates); err != nil {
+			return ImportReport{}, err
+		}
+		// A first publish may have committed before the lock. It can only remove updates from the plan.
+		if plan, err = planImport(tx, file); err != nil {
+			return ImportReport{}, err
+		}
+	}
+	return plan.report, writeListings(tx, slices.Concat(plan.additions, plan.updates))
 }
 
 func planImport(tx *gorm.DB, file importfile.File) (importPlan, error) {

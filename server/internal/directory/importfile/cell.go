@@ -11,6 +11,7 @@ import (
 	"unicode/utf8"
 
 	"golang.org/x/text/unicode/norm"
+	"golang.org/x/text/width"
 )
 
 const (
@@ -21,19 +22,31 @@ const (
 )
 
 var (
-	unavailableMarkers = []string{"NOT AVAILABLE", "-999", "N/A", "#N/A", "NULL"}
+	unavailableMarkers = []string{"NOT AVAILABLE", "-999", "-999.0", "N/A", "#N/A", "NULL"}
 
 	scientificNotationPattern = regexp.MustCompile(`^\d([.,]\d+)?[eE]\+\d+$`)
 	zeroFractionPattern       = regexp.MustCompile(`^(\+?\d+)[.,]00?$`)
 	groupedDigitsPattern      = regexp.MustCompile(`^\d{1,3}([,.' ]\d{3})+$`)
 )
 
-// cleanCell trims the text and reduces each run of spaces and control characters to one space.
+// cleanCell trims the text, reduces each run of spaces and control characters to one space,
+// and replaces typographic and full-width characters with those that a user types in a search.
 func cleanCell(text string) string {
 	words := strings.FieldsFunc(text, func(character rune) bool {
 		return unicode.IsSpace(character) || unicode.IsControl(character) || character == zeroWidthSpace || character == byteOrderMark
 	})
-	return norm.NFC.String(strings.Join(words, " "))
+	return norm.NFC.String(width.Fold.String(strings.Map(replacePunctuation, strings.Join(words, " "))))
+}
+
+func replacePunctuation(character rune) rune {
+	switch character {
+	case '‘', '’':
+		return '\''
+	case '−', '–':
+		return '-'
+	default:
+		return character
+	}
 }
 
 // toKey reduces text to its lower-case letters and digits, so that "Source ID" equals "source_id".

@@ -94,7 +94,7 @@ func (h header) validate(line int) error {
 	return nil
 }
 
-// isRepeatedBy reports whether a row repeats the header, as in concatenated files.
-func (h header) isRepeatedBy(cells []string) bool {
+// equalsRow reports whether a row is the header, which concatenated files have more than once.
+func (h header) equalsRow(cells []string) bool {
 	return slices.EqualFunc(h.cells, cells, func(headerCell, cell string) bool { return headerCell == cleanCell(cell) })
 }

@@ -22,7 +22,7 @@ var (
 	latitudeAxis  = axis{maxDegrees: 90, positiveHemisphere: "N", negativeHemisphere: "S"}
 	longitudeAxis = axis{maxDegrees: 180, positiveHemisphere: "E", negativeHemisphere: "W"}
 
-	coordinateReplacer = strings.NewReplacer(",", ".", "−", "-", "°", "")
+	coordinateReplacer = strings.NewReplacer(",", ".", "°", "")
 )
 
 // parse reads decimal degrees, such as "-75.06", "-75,06" or "75.06° W".

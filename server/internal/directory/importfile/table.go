@@ -12,11 +12,15 @@ import (
 
 	"golang.org/x/text/encoding/htmlindex"
 	"golang.org/x/text/encoding/unicode"
+	"golang.org/x/text/runes"
 	"golang.org/x/text/transform"
 )
 
-// headerSearchBytes is the length of the prefix that must contain the header.
-const headerSearchBytes = 64 << 10
+// The header must lie within both limits.
+const (
+	headerSearchBytes = 64 << 10
+	maxHeaderLine     = 100
+)
 
 var delimiters = []rune{',', ';', '\t'}
 
@@ -33,7 +37,11 @@ func openTable(content io.Reader, options Options) (table, error) {
 	if err != nil {
 		return table{}, fmt.Errorf("--encoding (%q) is not a known encoding, such as utf-8 or windows-1252", options.Encoding)
 	}
-	text := bufio.NewReaderSize(transform.NewReader(content, unicode.BOMOverride(encoding.NewDecoder())), headerSearchBytes)
+	return readHeader(transform.NewReader(content, unicode.BOMOverride(encoding.NewDecoder())), options)
+}
+
+func readHeader(decoded io.Reader, options Options) (table, error) {
+	text := bufio.NewReaderSize(decoded, headerSearchBytes)
 	prefix, err := text.Peek(headerSearchBytes)
 	switch {
 	case err != nil && !errors.Is(err, io.EOF):
@@ -41,30 +49,46 @@ func openTable(content io.Reader, options Options) (table, error) {
 	case bytes.ContainsRune(prefix, 0):
 		return table{}, fmt.Errorf("the file is not %s text; save it as CSV, or set --encoding", options.Encoding)
 	case bytes.ContainsRune(prefix, '\r') && !bytes.ContainsRune(prefix, '\n'):
-		return table{}, errors.New("the file has classic Mac OS (CR) line endings; save it as CSV UTF-8")
+		// Excel's "CSV (Macintosh)" ends lines with CR alone, which encoding/csv does not accept.
+		return readHeader(transform.NewReader(text, runes.Map(replaceCarriageReturn)), options)
 	}
-	found := findHeader(prefix, options.HeaderByColumn)
+	found, titleByteCount := findHeader(prefix, options.HeaderByColumn)
 	if found.headerLine == 0 {
 		return table{}, errors.New("the file has no header row")
+	}
+	if _, err := text.Discard(titleByteCount); err != nil {
+		return table{}, err
 	}
 	found.reader = newCSVReader(text, found.delimiter)
 	return found, found.header.validate(found.headerLine)
 }
 
-// findHeader returns the earliest row, and its delimiter, that names the most columns. Rows above it are titles.
-func findHeader(prefix []byte, headerByColumn map[string]string) table {
-	var best table
-	for _, delimiter := range delimiters {
-		reader := newCSVReader(bytes.NewReader(prefix), delimiter)
-		for cells, err := reader.Read(); err == nil; cells, err = reader.Read() {
-			line, _ := reader.FieldPos(0)
+func replaceCarriageReturn(character rune) rune {
+	if character == '\r' {
+		return '\n'
+	}
+	return character
+}
+
+// findHeader returns the earliest row that names the most columns, and the byte count of the title rows above it.
+// Each line starts a new reader, because a title need not be valid CSV.
+func findHeader(prefix []byte, headerByColumn map[string]string) (best table, titleByteCount int) {
+	lines := bytes.SplitAfter(prefix, []byte("\n"))
+	offset := 0
+	for index, line := range lines[:min(len(lines), maxHeaderLine)] {
+		for _, delimiter := range delimiters {
+			cells, err := newCSVReader(bytes.NewReader(prefix[offset:]), delimiter).Read()
+			if err != nil || len(bytes.TrimSpace(line)) == 0 {
+				continue
+			}
 			candidate := parseHeader(cells, headerByColumn)
 			if best.headerLine == 0 || len(candidate.indexByColumn) > len(best.header.indexByColumn) {
-				best = table{header: candidate, headerLine: line, delimiter: delimiter}
+				best, titleByteCount = table{header: candidate, headerLine: index + 1, delimiter: delimiter}, offset
 			}
 		}
+		offset += len(line)
 	}
-	return best
+	return best, titleByteCount
 }
 
 // readRow returns the next row that has data, and the line on which it starts. The next call overwrites cells.
@@ -73,9 +97,10 @@ func (t table) readRow() (cells []string, line int, err error) {
 		if cells, err = t.reader.Read(); err != nil {
 			return nil, 0, err
 		}
-		line, _ = t.reader.FieldPos(0)
+		lineFromHeader, _ := t.reader.FieldPos(0)
+		line = t.headerLine + lineFromHeader - 1
 		hasData := slices.ContainsFunc(cells, func(cell string) bool { return cleanCell(cell) != "" })
-		if line <= t.headerLine || !hasData || t.header.isRepeatedBy(cells) {
+		if !hasData || t.header.equalsRow(cells) {
 			continue
 		}
 		if t.spansSeveralRows(cells) {

@@ -54,8 +54,8 @@ func parseType(text string) (model.HospitalType, error) {
 }
 
 func parseState(text string) (string, error) {
-	if len(text) <= maxStateCodeLength {
-		return parseText(strings.ToUpper(text))
+	if code := toKey(text); len(code) <= maxStateCodeLength {
+		return parseText(strings.ToUpper(code))
 	}
 	return parseText(lettercase.Restore(text, ""))
 }

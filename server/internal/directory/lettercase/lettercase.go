@@ -10,12 +10,12 @@ import (
 )
 
 var (
-	wordPattern = regexp.MustCompile(`[\pL\pN]+(?:['’]\pL+)?`)
+	wordPattern = regexp.MustCompile(`[\pL\pN]+(?:'\pL+)?`)
 	// surnamePattern matches names such as MCLEAN and O'NEIL.
-	surnamePattern = regexp.MustCompile(`^(MC|[ODL]['’])(\pL{2,})$`)
+	surnamePattern = regexp.MustCompile(`^(MC|[ODL]')(\pL{2,})$`)
 	ordinalPattern = regexp.MustCompile(`^\d+(ST|ND|RD|TH)$`)
 
-	minorWords = strings.Fields("AND AT BY DBA DE DEL FOR IN OF ON THE TO")
+	minorWords = strings.Fields("AN AND AT BY DBA DE DEL FOR IN OF ON THE TO")
 	// A word without a vowel is taken as an acronym, unless it is one of these abbreviations.
 	abbreviations = strings.Fields("BLDG BLVD CNTR CTR DR FT GRP HLTH HTS JR LN LTD MT PKWY PL PLZ RD SGT SQ SR ST SVCS TRL WM")
 	// acronyms lists the common ones that have a vowel.
