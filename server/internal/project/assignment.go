@@ -10,8 +10,16 @@ import (
 
 	"github.com/google/uuid"
 	"gorm.io/gorm"
-	"gorm.io/gorm/clause"
 )
+
+// lockAssignee keeps the assignee from being removed before the transaction commits.
+// It precedes the project's lock, because a removal locks the member first and the member's projects second.
+func lockAssignee(tx *gorm.DB, actor model.Actor, assigneeID *uuid.UUID) error {
+	if assigneeID == nil {
+		return nil
+	}
+	return tx.Exec("SELECT FROM users WHERE id = ? AND team_id = ? FOR SHARE", assigneeID, actor.TeamID).Error
+}
 
 func setAssignee(tx *gorm.DB, actor model.Actor, project *model.Project, assigneeID *uuid.UUID) error {
 	isNewAssignee := assigneeID != nil && !model.HaveEqualValues(project.AssigneeID, assigneeID)
@@ -19,9 +27,7 @@ func setAssignee(tx *gorm.DB, actor model.Actor, project *model.Project, assigne
 	if !isNewAssignee {
 		return nil
 	}
-	// The share lock keeps the assignee from being removed before this transaction commits.
-	memberQuery := tx.Clauses(clause.Locking{Strength: clause.LockingStrengthShare}).
-		Where("id = ? AND team_id = ?", assigneeID, project.TeamID)
+	memberQuery := tx.Where("id = ? AND team_id = ?", assigneeID, project.TeamID)
 	assignee, err := database.FindOne[model.User](memberQuery,
 		model.NewFieldError("assigneeId", "(%s) is not a member of the team", assigneeID))
 	if err != nil || assignee.ID == actor.UserID {

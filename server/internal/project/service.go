@@ -95,34 +95,46 @@ func (s *Service) Create(ctx context.Context, actor model.Actor, input CreateInp
 }
 
 func (s *Service) Update(ctx context.Context, actor model.Actor, projectID uuid.UUID, input UpdateInput) (Detail, error) {
-	err := s.withLockedProject(ctx, actor, projectID, func(tx *gorm.DB, project *model.Project) error {
-		if project.Status == model.StatusClosed {
-			return errClosed
-		}
-		project.Label = model.GetOrDefault(input.Label, project.Label)
-		project.Specialty = model.GetOrDefault(input.Specialty, project.Specialty)
-		project.BedType = model.GetOrDefault(input.BedType, project.BedType)
-		project.Urgency = model.GetOrDefault(input.Urgency, project.Urgency)
-		project.Status = model.GetOrDefault(input.Status, project.Status)
-		if input.Origin != nil {
-			if err := setOrigin(tx, project, *input.Origin); err != nil {
-				return err
-			}
-		}
-		if err := setAssignee(tx, actor, project, input.AssigneeID.ApplyTo(project.AssigneeID)); err != nil {
+	err := s.DB.WithContext(ctx).Transaction(func(tx *gorm.DB) error {
+		if err := lockAssignee(tx, actor, input.AssigneeID.Value); err != nil {
 			return err
 		}
-		if project.Status == model.StatusClosed {
-			if err := tx.Delete(&model.Watch{}, "project_id = ?", project.ID).Error; err != nil {
-				return err
-			}
+		project, err := findProject(database.LockRows(tx), actor, projectID)
+		if err != nil {
+			return err
 		}
-		return saveProject(tx, project, s.Now())
+		if err := applyUpdate(tx, actor, &project, input); err != nil {
+			return err
+		}
+		return saveProject(tx, &project, s.Now())
 	})
 	if err != nil {
 		return Detail{}, err
 	}
 	return s.Get(ctx, actor, projectID)
+}
+
+func applyUpdate(tx *gorm.DB, actor model.Actor, project *model.Project, input UpdateInput) error {
+	if project.Status == model.StatusClosed {
+		return errClosed
+	}
+	project.Label = model.GetOrDefault(input.Label, project.Label)
+	project.Specialty = model.GetOrDefault(input.Specialty, project.Specialty)
+	project.BedType = model.GetOrDefault(input.BedType, project.BedType)
+	project.Urgency = model.GetOrDefault(input.Urgency, project.Urgency)
+	project.Status = model.GetOrDefault(input.Status, project.Status)
+	if input.Origin != nil {
+		if err := setOrigin(tx, project, *input.Origin); err != nil {
+			return err
+		}
+	}
+	if err := setAssignee(tx, actor, project, input.AssigneeID.ApplyTo(project.AssigneeID)); err != nil {
+		return err
+	}
+	if project.Status == model.StatusClosed {
+		return tx.Delete(&model.Watch{}, "project_id = ?", project.ID).Error
+	}
+	return nil
 }
 
 // RecordSearch moves an open project to searching.

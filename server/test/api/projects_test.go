@@ -8,6 +8,7 @@ import (
 	"github.com/google/uuid"
 	"github.com/stretchr/testify/assert"
 	"github.com/stretchr/testify/require"
+	"golang.org/x/sync/errgroup"
 
 	"wardline/server/internal/httpapi"
 	"wardline/server/internal/model"
@@ -122,6 +123,31 @@ func TestSelfAssignmentIsNotPushed(t *testing.T) {
 	scenario.updateProject(JSON{"assigneeId": scenario.coordinator.ID})
 
 	assert.Empty(t, scenario.listPushRecipients())
+}
+
+func TestAssignmentDuringAssigneesRemovalIsRefusedWithoutDeadlock(t *testing.T) {
+	server := harness.NewServer(t)
+	admin := server.CreateAdmin()
+	owner := admin.AddMember()
+	path := "/projects/" + owner.CreateProject(nil).ID.String()
+	// A removal writes the member's row first and their projects last.
+	removal := server.DB.WithContext(t.Context()).Begin()
+	require.NoError(t, removal.Exec("UPDATE users SET team_id = NULL, joined_team_at = NULL WHERE id = ?", owner.ID).Error)
+
+	var response harness.Response
+	var assignment errgroup.Group
+	assignment.Go(func() (err error) {
+		response, err = admin.TrySend(http.MethodPatch, path, JSON{"assigneeId": owner.ID})
+		return err
+	})
+	harness.WaitUntil(t, "the assignment waits for a lock", func() bool {
+		return server.CountRows("pg_stat_activity", "datname = current_database() AND wait_event_type = 'Lock'") > 0
+	})
+	require.NoError(t, removal.Exec("UPDATE projects SET owner_id = ?", admin.ID).Error)
+	require.NoError(t, removal.Commit().Error)
+
+	require.NoError(t, assignment.Wait())
+	response.RequireInvalidField("assigneeId")
 }
 
 func TestNullAssigneeClearsAssignment(t *testing.T) {
