@@ -70,10 +70,15 @@ func New(ctx context.Context, options Options) (*App, error) {
 	if err := database.Migrate(ctx, db); err != nil {
 		return nil, errors.Join(err, database.Close(db))
 	}
+	var databaseName string
+	if err := db.WithContext(ctx).Raw("SELECT current_database()").Scan(&databaseName).Error; err != nil {
+		return nil, errors.Join(err, database.Close(db))
+	}
 
 	services, metrics := newServices(db, options), newMetrics()
 	hub, err := realtime.NewHub(ctx, realtime.Options{
 		DatabaseURL:       config.DatabaseURL,
+		DB:                db,
 		Sessions:          services.Sessions,
 		Alerts:            services.Alerts,
 		Now:               options.Now,
@@ -98,7 +103,7 @@ func New(ctx context.Context, options Options) (*App, error) {
 		Logger:    options.Logger,
 		Redis:     redis,
 		Handlers:  listOutboxHandlers(services),
-		Namespace: db.Migrator().CurrentDatabase(),
+		Namespace: databaseName,
 	}
 	return &App{
 		Services: services, Hub: hub, Handler: router, MetricsHandler: metrics.newHandler(services, hub), options: options, queue: queue,
@@ -136,6 +141,7 @@ func (a *App) serveMetrics(ctx context.Context) error {
 	if err != nil {
 		return fmt.Errorf("METRICS_ADDRESS: %w", err)
 	}
+	a.options.Logger.Info("metrics server started", "metricsAddress", listener.Addr().String())
 	return a.serveHTTP(ctx, listener, a.MetricsHandler)
 }
 

@@ -7,7 +7,7 @@ import (
 	"net/netip"
 	"strings"
 
-	"github.com/hibiken/asynq"
+	"github.com/redis/go-redis/v9"
 )
 
 const minJWTSecretBytes = 32
@@ -41,11 +41,12 @@ func (c Config) validate() error {
 	}
 }
 
-func (c Config) parseRedisURL() (asynq.RedisConnOpt, error) {
-	options, err := asynq.ParseRedisURI(c.RedisURL)
+// parseRedisURL avoids asynq's parser, which drops the user name.
+func (c Config) parseRedisURL() (*redis.Options, error) {
+	options, err := redis.ParseURL(c.RedisURL)
 	if err != nil {
 		// The parser's error quotes the URL, which may hold a password.
-		return nil, errors.New("REDIS_URL must have the form redis://[:password@]host:port[/database]")
+		return nil, errors.New("REDIS_URL must have the form redis[s]://[[user]:password@]host:port[/database]")
 	}
 	return options, nil
 }

@@ -25,7 +25,7 @@ import (
 func newServices(db *gorm.DB, options Options) *httpapi.Handlers {
 	now, mailer := options.Now, options.Mailer
 	limiter := &ratelimit.Limiter{DB: db, Now: now}
-	pusher := &notification.Pusher{DB: db, Now: now, Gateway: options.PushGateway}
+	pusher := &notification.Pusher{DB: db, Now: now, Gateway: redactGatewayErrors(options.PushGateway)}
 	sessions := &session.Service{DB: db, Now: now, JWTSecret: []byte(options.Config.JWTSecret), Pusher: pusher}
 	hospitals := &hospital.Service{DB: db, Now: now, Mailer: mailer, Pusher: pusher}
 	return &httpapi.Handlers{

@@ -28,6 +28,11 @@ const (
 
 	defaultConnectTimeout = 3 * time.Second
 	maxConnectionAge      = 30 * time.Minute
+
+	// PostgreSQL cannot tell that an instance has become unreachable, and would keep its transaction's locks for hours.
+	idleTransactionParameter      = "idle_in_transaction_session_timeout"
+	defaultIdleTransactionTimeout = "10s"
+	idleTransactionErrorCode      = "25P03"
 )
 
 // Open connects to the database at databaseURL and verifies that it responds.
@@ -64,12 +69,24 @@ func Close(db *gorm.DB) error {
 	return pool.Close()
 }
 
+// CloseIdleConnections is called after an outage, when each broken connection would otherwise fail one more request.
+func CloseIdleConnections(db *gorm.DB) error {
+	pool, err := db.DB()
+	if err != nil {
+		return err
+	}
+	pool.SetMaxIdleConns(0)
+	pool.SetMaxIdleConns(pool.Stats().MaxOpenConnections)
+	return nil
+}
+
 func parseURL(databaseURL string) (*pgx.ConnConfig, error) {
 	config, err := pgx.ParseConfig(databaseURL)
 	if err != nil {
 		return nil, fmt.Errorf("DATABASE_URL is invalid: %w", err)
 	}
 	config.ConnectTimeout = cmp.Or(config.ConnectTimeout, defaultConnectTimeout)
+	config.RuntimeParams[idleTransactionParameter] = cmp.Or(config.RuntimeParams[idleTransactionParameter], defaultIdleTransactionTimeout)
 	return config, nil
 }
 
@@ -93,7 +110,7 @@ func IsUnavailable(err error) bool {
 		return true
 	}
 	if serverError, isServerError := errors.AsType[*pgconn.PgError](err); isServerError {
-		return slices.Contains(transientErrorClasses, serverError.Code[:2])
+		return slices.Contains(transientErrorClasses, serverError.Code[:2]) || serverError.Code == idleTransactionErrorCode
 	}
 	return slices.ContainsFunc(connectionErrors, func(target error) bool { return errors.Is(err, target) })
 }

@@ -4,6 +4,7 @@ import (
 	"context"
 	"errors"
 	"fmt"
+	"runtime/debug"
 	"strconv"
 	"time"
 
@@ -51,7 +52,13 @@ func (q *Queue) deliverEntry(ctx context.Context, task *asynq.Task) error {
 	}
 }
 
-func (q *Queue) runHandler(ctx context.Context, entry outbox.Entry) error {
+func (q *Queue) runHandler(ctx context.Context, entry outbox.Entry) (err error) {
+	// asynq would recover too, but without a log line, and the entry would stay locked and never be abandoned.
+	defer func() {
+		if recover() != nil {
+			err = fmt.Errorf("the handler panicked: %s", debug.Stack())
+		}
+	}()
 	handler, isKnown := q.Handlers[entry.Kind]
 	if !isKnown {
 		return fmt.Errorf("no handler for kind %q", entry.Kind)

@@ -2,11 +2,13 @@
 package jobs
 
 import (
+	"cmp"
 	"context"
 	"fmt"
 	"log/slog"
 	"strconv"
 	"strings"
+	"sync"
 	"time"
 
 	"wardline/server/internal/model"
@@ -14,6 +16,7 @@ import (
 	"wardline/server/internal/periodic"
 
 	"github.com/hibiken/asynq"
+	"github.com/redis/go-redis/v9"
 	"golang.org/x/time/rate"
 	"gorm.io/gorm"
 )
@@ -22,6 +25,7 @@ const (
 	pollInterval   = 200 * time.Millisecond
 	relayBatchSize = 200
 	relayTimeout   = 5 * time.Second
+	redisTimeout   = time.Second
 )
 
 // Each channel has its own workers, so a slow mail server cannot delay a push.
@@ -36,7 +40,7 @@ type Queue struct {
 	DB       *gorm.DB
 	Now      model.Clock
 	Logger   *slog.Logger
-	Redis    asynq.RedisConnOpt
+	Redis    *redis.Options
 	Handlers map[outbox.Kind]Handler
 	// Namespace separates the queues of databases that share one Redis.
 	Namespace string
@@ -44,8 +48,11 @@ type Queue struct {
 
 // Run works until ctx ends, then waits for the deliveries in progress. It does not need Redis to be up.
 func (q *Queue) Run(ctx context.Context) error {
+	redisClient := newRedisClient(*q.Redis)
+	var servers []*asynq.Server
+	defer func() { stopServers(servers, redisClient) }()
 	for channel, workerCount := range workerCountByChannel {
-		server := asynq.NewServer(q.Redis, asynq.Config{
+		server := asynq.NewServerFromRedisClient(redisClient, asynq.Config{
 			Concurrency:       workerCount,
 			Queues:            map[string]int{q.getQueueName(channel): 1},
 			TaskCheckInterval: pollInterval,
@@ -56,17 +63,46 @@ func (q *Queue) Run(ctx context.Context) error {
 		if err := server.Start(asynq.HandlerFunc(q.processTask)); err != nil {
 			return err
 		}
-		defer server.Shutdown()
+		servers = append(servers, server)
 	}
 
-	client := asynq.NewClient(q.Redis)
+	client := asynq.NewClientFromRedisClient(redisClient)
 	logThrottle := rate.Sometimes{Interval: time.Minute}
 	periodic.Run(ctx, pollInterval, func(ctx context.Context) {
 		if err := q.relayDueEntries(ctx, client); err != nil && ctx.Err() == nil {
 			logThrottle.Do(func() { q.Logger.Warn("outbox relay failed; mail and push are delayed", "error", err) })
 		}
 	})
-	return client.Close()
+	return nil
+}
+
+// newRedisClient returns a client that fails quickly, because the outbox repeats whatever fails.
+func newRedisClient(options redis.Options) *redis.Client {
+	options.DialTimeout = cmp.Or(options.DialTimeout, redisTimeout)
+	options.ReadTimeout = cmp.Or(options.ReadTimeout, redisTimeout)
+	options.MaxRetries = cmp.Or(options.MaxRetries, 1)
+	// asynq polls again immediately after an error, so this backoff is its only pause during an outage.
+	options.MinRetryBackoff = cmp.Or(options.MinRetryBackoff, pollInterval)
+	options.ContextTimeoutEnabled = true
+	return redis.NewClient(&options)
+}
+
+// stopServers waits for at most lockDuration. By then every delivery has ended, and asynq is waiting for an unresponsive Redis.
+func stopServers(servers []*asynq.Server, redisClient *redis.Client) {
+	stopped := make(chan struct{})
+	go func() {
+		defer close(stopped)
+		defer redisClient.Close()
+		var shutdowns sync.WaitGroup
+		for _, server := range servers {
+			shutdowns.Go(server.Shutdown)
+		}
+		shutdowns.Wait()
+	}()
+	select {
+	case <-stopped:
+	case <-time.After(lockDuration):
+	}
 }
 
 func (q *Queue) getQueueName(channel string) string { return q.Namespace + ":" + channel }

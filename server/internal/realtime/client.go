@@ -30,6 +30,9 @@ type client struct {
 	userID     uuid.UUID
 	sessionID  uuid.UUID
 
+	// refreshMutex keeps an older read of the session from overwriting a newer one.
+	refreshMutex sync.Mutex
+
 	// The registry's mutex guards these fields.
 	teamID           uuid.UUID
 	sessionExpiresAt time.Time

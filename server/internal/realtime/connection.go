@@ -1,10 +1,10 @@
 package realtime
 
 import (
-	"bytes"
 	"context"
+	"encoding/json"
+	"net"
 	"net/http"
-	"slices"
 	"sync"
 	"time"
 
@@ -22,6 +22,8 @@ const (
 	maxMessageBytes      = 16 << 10
 	maxMessagesPerSecond = 10
 	maxMessageBurst      = 50
+	// sendBufferBytes limits the kernel memory of a client that stops reading, which would otherwise grow to megabytes.
+	sendBufferBytes = 64 << 10
 )
 
 var upgrader = websocket.Upgrader{
@@ -37,6 +39,9 @@ func (h *Hub) ServeHTTP(writer http.ResponseWriter, request *http.Request) {
 	connection, err := upgrader.Upgrade(writer, request, nil)
 	if err != nil {
 		return // Upgrade has written the error response.
+	}
+	if tcpConnection, isTCP := connection.NetConn().(*net.TCPConn); isTCP {
+		_ = tcpConnection.SetWriteBuffer(sendBufferBytes) // The default size works too.
 	}
 	actor, err := h.authenticate(request.Context(), connection)
 	if err != nil {
@@ -64,8 +69,12 @@ func (h *Hub) authenticate(ctx context.Context, connection *websocket.Conn) (mod
 	if err := connection.SetReadDeadline(time.Now().Add(authTimeout)); err != nil {
 		return model.Actor{}, err
 	}
+	_, data, err := connection.ReadMessage()
+	if err != nil {
+		return model.Actor{}, err // A timeout says nothing about the session.
+	}
 	var message clientMessage
-	if connection.ReadJSON(&message) != nil || message.Type != "auth" {
+	if json.Unmarshal(data, &message) != nil || message.Type != "auth" {
 		return model.Actor{}, model.NewError(model.CodeUnauthenticated, "the first message must have type \"auth\"")
 	}
 	ctx, cancel := context.WithTimeout(ctx, queryTimeout)
@@ -83,6 +92,8 @@ func getCloseCode(err error) int {
 
 // refreshAccess reloads the client's session, and closes the socket unless the session is still valid.
 func (h *Hub) refreshAccess(ctx context.Context, target *client) {
+	target.refreshMutex.Lock()
+	defer target.refreshMutex.Unlock()
 	ctx, cancel := context.WithTimeout(ctx, queryTimeout)
 	defer cancel()
 	actor, err := h.Sessions.LoadActor(ctx, target.sessionID)
@@ -106,12 +117,7 @@ func (h *Hub) readMessages(target *client) {
 			return
 		}
 		if message.Type == "subscribe" {
-			h.registry.setHospitals(target, removeDuplicates(message.HospitalIDs))
+			h.registry.setHospitals(target, message.HospitalIDs)
 		}
 	}
-}
-
-func removeDuplicates(ids []uuid.UUID) []uuid.UUID {
-	slices.SortFunc(ids, func(first, second uuid.UUID) int { return bytes.Compare(first[:], second[:]) })
-	return slices.Compact(ids)
 }

@@ -16,6 +16,7 @@ import (
 	"github.com/google/uuid"
 	"github.com/gorilla/websocket"
 	"github.com/prometheus/client_golang/prometheus"
+	"gorm.io/gorm"
 )
 
 const (
@@ -26,6 +27,7 @@ const (
 
 type Options struct {
 	DatabaseURL string
+	DB          *gorm.DB
 	Sessions    *session.Service
 	Alerts      *alert.Service
 	Now         model.Clock
@@ -68,16 +70,23 @@ func (h *Hub) Run(ctx context.Context) {
 }
 
 func (h *Hub) listen(ctx context.Context) (err error) {
-	if h.listener, err = database.Listen(ctx, h.DatabaseURL); err == nil {
-		h.registry.open()
+	if h.listener, err = database.Listen(ctx, h.DatabaseURL); err != nil {
+		return err
 	}
-	return err
+	// Whatever broke the previous listener has probably broken the pool's connections too.
+	if err := database.CloseIdleConnections(h.DB); err != nil {
+		h.listener.Close()
+		return err
+	}
+	h.registry.open()
+	return nil
 }
 
 // reconnect retries until it listens again. It returns false when ctx ends first.
 func (h *Hub) reconnect(ctx context.Context) bool {
 	for ctx.Err() == nil {
 		if h.listen(ctx) == nil {
+			h.Logger.Info("event listener reconnected")
 			return true
 		}
 		time.Sleep(reconnectDelay)

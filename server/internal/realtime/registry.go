@@ -12,7 +12,7 @@ import (
 
 const maxSocketsPerUser = 20
 
-// clientIndex lists clients by a user, team or hospital id, oldest first.
+// clientIndex lists clients by a user or team id, oldest first.
 type clientIndex map[uuid.UUID][]*client
 
 func (index clientIndex) add(key uuid.UUID, target *client) {
@@ -26,6 +26,23 @@ func (index clientIndex) remove(key uuid.UUID, target *client) {
 	}
 }
 
+// subscriberIndex holds a set of clients per hospital id. A hospital can have thousands of subscribers, so a removal must not scan them.
+type subscriberIndex map[uuid.UUID]map[*client]bool
+
+func (index subscriberIndex) add(hospitalID uuid.UUID, target *client) {
+	if index[hospitalID] == nil {
+		index[hospitalID] = map[*client]bool{}
+	}
+	index[hospitalID][target] = true
+}
+
+func (index subscriberIndex) remove(hospitalID uuid.UUID, target *client) {
+	delete(index[hospitalID], target)
+	if len(index[hospitalID]) == 0 {
+		delete(index, hospitalID)
+	}
+}
+
 // registry holds this instance's clients. Its methods never wait for the network.
 type registry struct {
 	mutex sync.RWMutex
@@ -34,11 +51,11 @@ type registry struct {
 	clients    map[*client]bool
 	byUser     clientIndex
 	byTeam     clientIndex
-	byHospital clientIndex
+	byHospital subscriberIndex
 }
 
 func newRegistry() *registry {
-	return &registry{clients: map[*client]bool{}, byUser: clientIndex{}, byTeam: clientIndex{}, byHospital: clientIndex{}}
+	return &registry{clients: map[*client]bool{}, byUser: clientIndex{}, byTeam: clientIndex{}, byHospital: subscriberIndex{}}
 }
 
 func (r *registry) open() {
@@ -128,7 +145,7 @@ func (r *registry) sendToTeam(teamID uuid.UUID, message frame) {
 func (r *registry) sendToSubscribers(hospitalID uuid.UUID, message frame) {
 	r.mutex.RLock()
 	defer r.mutex.RUnlock()
-	for _, target := range r.byHospital[hospitalID] {
+	for target := range r.byHospital[hospitalID] {
 		target.send(message)
 	}
 }
