@@ -15,7 +15,7 @@ import (
 type Service struct {
 	DB *gorm.DB
 
-	snapshot snapshot
+	snapshot snapshotCache
 }
 
 // Summary is the operator's view of a hospital.

@@ -7,11 +7,16 @@ import (
 	"wardline/server/internal/model"
 )
 
-// snapshot is the encoded directory of one version.
-type snapshot struct {
+// Snapshot is the encoded directory of one version.
+type Snapshot struct {
+	JSON        []byte
+	GzippedJSON []byte
+}
+
+type snapshotCache struct {
 	mutex   sync.Mutex
 	version string
-	content []byte
+	content Snapshot
 }
 
 // GetVersion returns a value that changes whenever the listed hospitals may have changed.
@@ -24,7 +29,7 @@ func (s *Service) GetVersion(ctx context.Context) (string, error) {
 // GetSnapshot returns the result of encode for every hospital that is not delisted. It loads and encodes them once
 // per version. The caller has read version before the rows, so a concurrent import can make the content newer
 // than its version, but never older.
-func (s *Service) GetSnapshot(ctx context.Context, version string, encode func([]model.Hospital) ([]byte, error)) ([]byte, error) {
+func (s *Service) GetSnapshot(ctx context.Context, version string, encode func([]model.Hospital) (Snapshot, error)) (Snapshot, error) {
 	s.snapshot.mutex.Lock()
 	defer s.snapshot.mutex.Unlock()
 	if s.snapshot.version == version {
@@ -34,11 +39,11 @@ func (s *Service) GetSnapshot(ctx context.Context, version string, encode func([
 	err := s.DB.WithContext(ctx).Select("id, name, type, city, state, lat, lng, main_phone, transfer_phone").
 		Where("NOT is_delisted").Order("name, id").Find(&hospitals).Error
 	if err != nil {
-		return nil, err
+		return Snapshot{}, err
 	}
 	content, err := encode(hospitals)
 	if err != nil {
-		return nil, err
+		return Snapshot{}, err
 	}
 	s.snapshot.version, s.snapshot.content = version, content
 	return content, nil

@@ -71,7 +71,7 @@ func NewRouter(options RouterOptions) http.Handler {
 
 	strictHandler := NewStrictHandler(options.Handlers, []StrictMiddlewareFunc{validateRequest})
 	RegisterHandlersWithOptions(router, strictHandler, RegisterHandlersOptions{
-		OperationMiddlewares: map[string][]echo.MiddlewareFunc{"getDirectory": {middleware.Gzip()}},
+		OperationMiddlewares: map[string][]echo.MiddlewareFunc{"getDirectory": {negotiateGzip}},
 	})
 	return router
 }
