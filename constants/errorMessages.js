@@ -1,0 +1,30 @@
+export const LOCATION_FAILURE_TITLES = { denied: 'Location is off', unavailable: 'Your location wasn’t found' };
+
+/** The wording for each error code of the API and of the app itself. */
+export const ERROR_MESSAGES = {
+  offline: 'This needs a connection. Check your network and try again.',
+  timeout: 'Wardline took too long to answer. Check your connection and try again.',
+  unavailable: 'Wardline is unavailable right now. Try again in a moment.',
+  storageFailed: 'This phone couldn’t store the change. Free some space and try again.',
+  invalidInput: 'Wardline couldn’t use one of the values. Check them and try again.',
+  wrongPassword: 'That isn’t your current password.',
+  invalidResetCode: 'That code is wrong or has expired. Check it or ask for a new one.',
+  unauthenticated: 'Your session has ended. Sign in again.',
+  invalidCredentials: 'The e-mail address or password is wrong.',
+  forbidden: 'You don’t have permission to do this. Ask your team admin.',
+  teamRequired: 'You’re no longer a member of this team.',
+  teamSuspended: 'Your team has been suspended. Contact your Wardline operator.',
+  notFound: 'This no longer exists, or it belongs to another team.',
+  invalidInviteCode: 'No team has that code. Ask your team admin for the current one.',
+  invalidClaimCode: 'That claim code is wrong, used or expired.',
+  emailTaken: 'That e-mail address already has an account. Sign in instead.',
+  alreadyInTeam: 'You’re already a member of a team.',
+  lastAdmin: 'Make another member an admin before you leave.',
+  teamFull: 'This team has reached its member limit.',
+  hospitalAlreadyClaimed: 'Another team already manages that hospital.',
+  projectClosed: 'This project is closed.',
+  watchLimitReached: 'This project watches as many hospitals as it can. Stop watching one first.',
+  versionConflict: 'The status keeps changing elsewhere. Check it and publish again.',
+  rateLimited: 'Too many attempts. Wait a while and try again.',
+  internal: 'Something went wrong. Try again.',
+};
