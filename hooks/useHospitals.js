@@ -1,0 +1,65 @@
+import { useIsFocused } from '@react-navigation/native';
+import { useEffect } from 'react';
+
+import { useApi, useRuntime } from './useRuntime';
+import { useScreenQuery } from './useScreenQuery';
+import { invalidateKeys } from '../stores/queryCache';
+import { queryKeys } from '../stores/queryKeys';
+
+/** Asks the socket for updates of the hospitals while the screen is visible. */
+export function useHospitalSubscription(hospitalIds) {
+  const { socket } = useRuntime();
+  const joinedIds = useIsFocused() ? [...hospitalIds].sort().join() : '';
+  useEffect(() => (joinedIds ? socket.subscribeToHospitals(joinedIds.split(',')) : undefined), [joinedIds, socket]);
+}
+
+/** With a `need` (`{ bedType, specialty }`), the hospital has a probability. */
+export function useHospital(hospitalId, need) {
+  const api = useApi();
+  useHospitalSubscription([hospitalId]);
+  return useScreenQuery({
+    queryKey: queryKeys.hospital(hospitalId, need),
+    queryFn: () => api.getHospital(hospitalId, { bedType: need?.bedType, specialty: need?.specialty }),
+  });
+}
+
+export function useBedHistory(hospitalId, bedType) {
+  const api = useApi();
+  return useScreenQuery({
+    queryKey: queryKeys.bedHistory(hospitalId, bedType),
+    queryFn: () => api.getBedHistory(hospitalId, bedType),
+  });
+}
+
+// Another team's watch sends no socket event, so demand is polled.
+const DEMAND_REFETCH_INTERVAL_MS = 30_000;
+
+export function useDemand(hospitalId, bedType) {
+  const api = useApi();
+  return useScreenQuery({
+    queryKey: queryKeys.demand(hospitalId, bedType),
+    queryFn: () => api.getDemand(hospitalId, bedType),
+    refetchInterval: DEMAND_REFETCH_INTERVAL_MS,
+  });
+}
+
+/** Returns the requests of the hospital's bed managers. */
+export function usePublishingRequests(hospitalId) {
+  const { api, queryClient } = useRuntime();
+  const refetchHospital = () => invalidateKeys(queryClient, queryKeys.hospitalData(hospitalId));
+
+  async function cacheHospital(hospital) {
+    // A fetch that began earlier would otherwise put the previous counts back.
+    await queryClient.cancelQueries({ queryKey: queryKeys.hospital(hospitalId) });
+    queryClient.setQueryData(queryKeys.hospital(hospitalId), hospital);
+    refetchHospital();
+    return hospital;
+  }
+
+  return {
+    publishStatus: async (input) => cacheHospital(await api.publishStatus(hospitalId, input)),
+    reloadHospital: async () => cacheHospital(await api.getHospital(hospitalId)),
+    createApiKey: () => api.createApiKey(hospitalId).finally(refetchHospital),
+    revokeApiKey: () => api.revokeApiKey(hospitalId).finally(refetchHospital),
+  };
+}

@@ -1,0 +1,63 @@
+import throttle from 'lodash/throttle';
+import { useEffect, useEffectEvent } from 'react';
+
+import { useRuntime } from './useRuntime';
+import { createAlertCatchUp, upsertAlerts } from '../stores/alertCache';
+import { invalidateKeys, invalidateProject } from '../stores/queryCache';
+import { queryKeys } from '../stores/queryKeys';
+
+const MIN_SEARCH_REFETCH_INTERVAL_MS = 5000;
+
+/** Keeps the socket connected and applies its messages to the cache. `onAlert` receives each unread alert. */
+export function useLiveUpdates(onAlert) {
+  const { api, clockStore, connectionStore, queryClient, services, socket } = useRuntime();
+  const announceAlert = useEffectEvent(onAlert);
+
+  useEffect(() => {
+    const fetchMissedAlerts = createAlertCatchUp({
+      api,
+      queryClient,
+      getServerTimeMs: clockStore.getState().getServerTimeMs,
+    });
+    const refetchSearches = throttle(
+      () => queryClient.invalidateQueries({ queryKey: queryKeys.searches() }, { cancelRefetch: false }),
+      MIN_SEARCH_REFETCH_INTERVAL_MS,
+    );
+
+    const handlersByType = {
+      ready() {
+        fetchMissedAlerts().catch(() => invalidateKeys(queryClient, queryKeys.alerts()));
+        queryClient.invalidateQueries({ predicate: ({ queryKey }) => !['alerts', 'device'].includes(queryKey[0]) });
+      },
+      alert({ alert }) {
+        upsertAlerts(queryClient, [alert]);
+        if (!alert.read) announceAlert(alert);
+      },
+      hospitalUpdated({ hospitalId }) {
+        invalidateKeys(queryClient, queryKeys.hospitalData(hospitalId), queryKeys.projectDetails());
+        refetchSearches();
+      },
+      projectUpdated: ({ projectId }) => invalidateProject(queryClient, projectId),
+      teamUpdated: () =>
+        invalidateKeys(
+          queryClient,
+          queryKeys.team(),
+          queryKeys.profile(),
+          queryKeys.projectLists(),
+          queryKeys.projectDetails(),
+        ),
+    };
+
+    const cleanups = [
+      socket.subscribeToMessages((message) => handlersByType[message.type]?.(message)),
+      services.systemEvents.subscribeToForeground((isForeground) => isForeground && socket.connect()),
+      connectionStore.subscribe(
+        (state, previousState) => state.isOnline && !previousState.isOnline && socket.connect(),
+      ),
+      refetchSearches.cancel,
+      socket.disconnect,
+    ];
+    socket.connect();
+    return () => cleanups.forEach((cleanUp) => cleanUp());
+  }, [api, clockStore, connectionStore, queryClient, services, socket]);
+}

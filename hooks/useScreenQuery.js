@@ -1,0 +1,29 @@
+import { useIsFocused } from '@react-navigation/native';
+import { useInfiniteQuery, useQuery } from '@tanstack/react-query';
+
+import { flattenPages } from '../api/paging';
+
+/** A query that is live only while its screen is visible, and refetches when the user returns to it. */
+export function useScreenQuery(options) {
+  return useQuery({ ...options, subscribed: useIsFocused() });
+}
+
+function mergePages({ pages }) {
+  return { ...pages[0], items: flattenPages(pages) };
+}
+
+/** Returns the options of a list query whose data is the first page's fields with the items of all loaded pages. */
+export function buildListOptions(queryKey, fetchPage) {
+  return {
+    queryKey,
+    queryFn: ({ pageParam }) => fetchPage({ offset: pageParam }),
+    initialPageParam: 0,
+    getNextPageParam: (lastPage, pages) =>
+      lastPage.hasMore ? pages.reduce((count, page) => count + page.items.length, 0) : null,
+    select: mergePages,
+  };
+}
+
+export function useScreenListQuery(options) {
+  return useInfiniteQuery({ ...options, subscribed: useIsFocused() });
+}
