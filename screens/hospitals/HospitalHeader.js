@@ -1,0 +1,37 @@
+import { StyleSheet } from 'react-native';
+
+import AppText from '../../components/basic/AppText';
+import Badge from '../../components/basic/Badge';
+import Row from '../../components/layout/Row';
+import ScreenHeader from '../../components/layout/ScreenHeader';
+import { useNowMs } from '../../hooks/useRuntime';
+import { computeDistanceKm, formatDistance } from '../../utils/geo';
+import { getMatchStatus, STALE_BADGE } from '../../utils/hospitalStatus';
+import { formatLocality } from '../../utils/places';
+import { joinDetails } from '../../utils/text';
+import { formatDataAge } from '../../utils/time';
+
+export default function HospitalHeader({ match, origin }) {
+  const nowMs = useNowMs();
+  const { badge, isStale } = getMatchStatus(match, nowMs);
+  const updatedAt = match.bedsUpdatedAt ?? match.statusUpdatedAt;
+  const distance = origin && `${formatDistance(computeDistanceKm(origin, match))} straight line`;
+  return (
+    <ScreenHeader exit="back" title={match.name} subtitle={joinDetails(distance, formatLocality(match))}>
+      <Row canWrap style={styles.badges}>
+        <Badge {...badge} />
+        {isStale && <Badge {...STALE_BADGE} />}
+        <AppText variant="caption" style={styles.age}>
+          {updatedAt && `updated ${formatDataAge(updatedAt, nowMs)}`}
+        </AppText>
+        {match.traumaLevel && <Badge label={`Trauma ${match.traumaLevel}`} />}
+        {match.hasHelipad && <Badge label="Helipad" />}
+      </Row>
+    </ScreenHeader>
+  );
+}
+
+const styles = StyleSheet.create({
+  badges: { gap: 6 },
+  age: { flexGrow: 1 },
+});
