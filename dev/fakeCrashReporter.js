@@ -1,0 +1,3 @@
+export const fakeCrashReporter = {
+  recordError: (error) => console.info(`Fake crash report: ${error.message}`),
+};
