@@ -23,7 +23,7 @@ const layerZones = LAYERS.map((layer, index) => ({
 }));
 
 module.exports = defineConfig([
-  globalIgnores(['api/schema.d.ts', 'android', 'ios', 'dist', 'test-results', '**/.expo']),
+  globalIgnores(['api/schema.d.ts', 'android', 'ios', '**/dist', 'test-results', '**/.expo']),
   expoConfig,
   {
     rules: {
