@@ -51,21 +51,27 @@ export function createNoteQueue({ userStorage, api, onSent }) {
     return findNextEntry(entries);
   }
 
-  async function sendEntry(sentEntry) {
+  /** Resolves to `{ savedNote }`, or to `{ errorCode }` for a refusal. Rejects when the request should be repeated. */
+  async function sendRequest({ type, note }) {
     try {
-      await onSent(sentEntry, await requestByType[sentEntry.type](sentEntry.note));
+      return { savedNote: await requestByType[type](note) };
     } catch (error) {
       if (!isRefusal(error)) throw error;
-      const isAlreadyDeleted = sentEntry.type === 'delete' && error.status === 404;
-      if (!isAlreadyDeleted) {
-        await updateEntries((entries) =>
-          entries.map((entry) => (entry === sentEntry ? { ...entry, errorCode: error.code } : entry)),
-        );
-        return;
-      }
-      await onSent(sentEntry);
+      const isAlreadyDeleted = type === 'delete' && error.status === 404;
+      return isAlreadyDeleted ? {} : { errorCode: error.code };
     }
-    await updateEntries((entries) => entries.filter((entry) => entry !== sentEntry));
+  }
+
+  async function sendEntry(sentEntry) {
+    const { savedNote, errorCode } = await sendRequest(sentEntry);
+    // A newer queue may own the storage by now. It replays this entry, and a write from here would erase its notes.
+    if (!isRunning) return;
+    if (errorCode) {
+      await updateEntries((entries) => entries.map((entry) => (entry === sentEntry ? { ...entry, errorCode } : entry)));
+    } else {
+      await onSent(sentEntry, savedNote);
+      await updateEntries((entries) => entries.filter((entry) => entry !== sentEntry));
+    }
   }
 
   async function sendEntries() {

@@ -40,15 +40,22 @@ export function addWrite(entries, type, note) {
   return entries.map((entry) => (entry === lastEntry ? { ...entry, note } : entry));
 }
 
+/** A deletion drops the note's unsent edits, so that a deleted note is not shared for a moment. */
 export function addDeletion(entries, note) {
   const [firstEntry] = listNoteEntries(entries, note.id);
   const isUnknownToServer = firstEntry?.type === 'create' && !firstEntry.isAttempted;
-  return isUnknownToServer ? removeNoteEntries(entries, note.id) : [...entries, createEntry('delete', note)];
+  if (isUnknownToServer) return removeNoteEntries(entries, note.id);
+  // An unanswered "create" stays: the server could otherwise commit it after the deletion.
+  const isUnansweredCreate = (entry) => entry.type === 'create' && !isRefused(entry);
+  return [
+    ...entries.filter((entry) => entry.note.id !== note.id || isUnansweredCreate(entry)),
+    createEntry('delete', note),
+  ];
 }
 
 export function addRetry(entries, noteId) {
   const lastEntry = listNoteEntries(entries, noteId).at(-1);
   if (!lastEntry) return entries;
   const { type, note } = lastEntry;
-  return type === 'delete' ? addDeletion(removeNoteEntries(entries, noteId), note) : requeueNote(entries, note);
+  return type === 'delete' ? addDeletion(entries, note) : requeueNote(entries, note);
 }
