@@ -16,7 +16,7 @@ export class ApiError extends Error {
 function describeFailure({ status, data, headers }) {
   if (status === 204 || status === 304 || (status < 300 && typeof data === 'object')) return null;
   if (!data?.error?.code) return { code: 'unavailable', status: status >= 500 ? status : 0 };
-  return { ...data.error, status, retryAfterMs: Number(headers['retry-after'] ?? 0) * 1000 };
+  return { ...data.error, status, retryAfterMs: (Number(headers['retry-after']) || 0) * 1000 };
 }
 
 /** Returns `sendRequest('GET /projects/:id', { path, query, body })`, which resolves to the axios response. */
@@ -34,7 +34,7 @@ export function createClient({ baseUrl, getToken, onServerTime, onFailure }) {
     return error;
   }
 
-  return async function sendRequest(operation, { path, query, body, headers, timeout } = {}) {
+  return async function sendRequest(operation, { path, query, body, headers, timeout, hasCurrentDate = true } = {}) {
     const [method, routeTemplate] = operation.split(' ');
     const token = getToken();
     const response = await http
@@ -52,7 +52,7 @@ export function createClient({ baseUrl, getToken, onServerTime, onFailure }) {
 
     const failure = describeFailure(response);
     if (failure) throw reportFailure(operation, failure);
-    if (response.headers.date) onServerTime(Date.parse(response.headers.date));
+    if (hasCurrentDate && response.headers.date) onServerTime(Date.parse(response.headers.date));
     return response;
   };
 }

@@ -13,6 +13,8 @@ export function createDirectoryApi(sendRequest) {
       const response = await sendRequest('GET /directory', {
         headers: { 'If-None-Match': etag },
         timeout: DOWNLOAD_TIMEOUT_MS,
+        // After a slow download or from an HTTP cache, the Date header is old and would make counts look newer.
+        hasCurrentDate: false,
       });
       return response.status === 304 ? null : { etag: response.headers.etag, items: response.data.items };
     },

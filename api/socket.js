@@ -49,8 +49,8 @@ export function createSocket({ WebSocket, baseUrl, token, onLiveChange, onUnauth
   }
 
   function handleClose(event) {
-    if (event.code === UNAUTHENTICATED_CLOSE_CODE) onUnauthorized();
     scheduleReconnect();
+    if (event.code === UNAUTHENTICATED_CLOSE_CODE) onUnauthorized();
   }
 
   function disconnect() {
@@ -80,10 +80,11 @@ export function createSocket({ WebSocket, baseUrl, token, onLiveChange, onUnauth
 
   /** Requests `hospitalUpdated` messages until the returned function is called. The newest ids have priority. */
   function subscribeToHospitals(hospitalIds) {
-    subscriptions = [hospitalIds, ...subscriptions];
+    const subscription = [...hospitalIds];
+    subscriptions = [subscription, ...subscriptions];
     sendSubscriptions();
     return () => {
-      subscriptions = subscriptions.filter((subscription) => subscription !== hospitalIds);
+      subscriptions = subscriptions.filter((candidate) => candidate !== subscription);
       sendSubscriptions();
     };
   }
