@@ -1,35 +1,52 @@
 import Fuse from 'fuse.js';
+import sortBy from 'lodash/sortBy';
+
+import { abbreviateFinalStateName } from './stateCodes';
 
 const MIN_QUERY_LENGTH = 2;
 const CANDIDATE_COUNT = 60;
 const SUGGESTION_COUNT = 8;
+const LEADING_CITY_COUNT = 2;
+// The share of a query's characters that fuse.js lets differ. It is lower once the query matches something as typed.
+const LOOSE_THRESHOLD = 0.4;
+const STRICT_THRESHOLD = 0.15;
 const PLACES_PER_SLICE = 400;
 const ABBREVIATIONS = new Map([
   ['st', 'saint'],
   ['mt', 'mount'],
   ['ft', 'fort'],
   ['ctr', 'center'],
+  ['hosp', 'hospital'],
+  ['nyc', 'new york city'],
 ]);
 
 function splitWords(text) {
   const plainText = text
     .normalize('NFD')
     .toLowerCase()
-    .replace(/[\u0300-\u036f'’.]/g, '');
-  return plainText.split(/[\s,&/()–-]+/).filter(Boolean);
+    .replace(/[\u0300-\u036f'‘’.]/g, '')
+    .replace(/veterans (affairs|administration)/, 'veterans va');
+  return plainText.split(/[\s,&/()–-]+/).filter((word) => word && word !== 'the');
 }
 
 const expandAbbreviation = (word) => ABBREVIATIONS.get(word) ?? word;
 
-/** The last word stays as typed, because it may be unfinished or a state, such as MT. */
-function normalizeQuery(query) {
-  const words = splitWords(query);
-  return [...words.slice(0, -1).map(expandAbbreviation), ...words.slice(-1)].join(' ');
+const normalizeName = (name) => splitWords(name).map(expandAbbreviation).join(' ');
+
+/**
+ * Returns each reading of the typed text. Its last word may be unfinished, a state's code (MT),
+ * an abbreviation (ctr) or the end of a state's name.
+ */
+function listQueries(typedText) {
+  const words = splitWords(typedText);
+  const query = [...words.slice(0, -1).map(expandAbbreviation), ...words.slice(-1)].join(' ');
+  return [...new Set([query, normalizeName(typedText), abbreviateFinalStateName(query)])];
 }
 
 function createEntry(place) {
-  const name = splitWords(place.name).map(expandAbbreviation).join(' ');
-  return { place, name, text: `${name} ${normalizeQuery(`${place.city ?? ''} ${place.state}`)}` };
+  const name = normalizeName(place.name);
+  const text = [name, normalizeName(place.city ?? ''), place.state?.toLowerCase()].filter(Boolean).join(' ');
+  return { place, name, text };
 }
 
 /** A leading space gives the start of each word its own trigram. */
@@ -43,7 +60,7 @@ function listTrigrams(text) {
 }
 
 /**
- * Indexes `places` (`{ name, city?, state }`, most important first) by trigram.
+ * Indexes `places` (`{ hospitalId?, name, city?, state }`, cities most populous first) by trigram.
  * It yields to the event loop between slices, so that typing never waits for it.
  */
 export async function buildPlaceIndex(places) {
@@ -77,25 +94,57 @@ function listOverlappingEntries({ entries, entryIndexesByTrigram }, query) {
   return entriesByMissCount.flat();
 }
 
+/** Returns the entries that match `query` without a misspelling, and the candidates for a match with one. */
+function matchQuery(placeIndex, query) {
+  const entries = listOverlappingEntries(placeIndex, query);
+  const candidates = entries.slice(0, CANDIDATE_COUNT);
+  const words = query.split(' ');
+  const countMissingWords = (text) => words.filter((word) => !` ${text}`.includes(` ${word}`)).length;
+  // The shortest name has the fewest words that the user did not type, so it tends to be the main campus.
+  const getNameLength = (entry) => entry.name.length;
+
+  const prefixMatches = entries.filter((entry) => entry.text.startsWith(query));
+  const cities = prefixMatches.filter((entry) => !entry.place.hospitalId);
+  const hospitals = prefixMatches.filter((entry) => entry.place.hospitalId);
+  const wordMatches = candidates.filter((entry) => countMissingWords(entry.text) === 0);
+  return {
+    query,
+    candidates,
+    exactMatches: prefixMatches.filter((entry) => entry.name === query || entry.text === query),
+    partialMatches: [
+      ...cities.slice(0, LEADING_CITY_COUNT),
+      ...sortBy(hospitals, getNameLength),
+      ...cities.slice(LEADING_CITY_COUNT),
+      ...sortBy(wordMatches, (entry) => countMissingWords(entry.name), getNameLength),
+    ],
+  };
+}
+
+/** Uses only the reading with the closest match, so that "Scobie MT" offers no place for "Scobie Mount". */
+function listMisspelledMatches(results, threshold) {
+  const options = { keys: ['text'], threshold, ignoreLocation: true, includeScore: true };
+  const matchLists = results.map(({ query, candidates }) => new Fuse(candidates, options).search(query));
+  const [closestMatches] = sortBy(matchLists, (matches) => matches[0]?.score ?? Infinity);
+  return closestMatches.map((match) => match.item);
+}
+
 /**
  * Returns the places that best match the typed text: exact names, then names that start with it, then places that
  * have all its words, then misspellings. fuse.js finds the misspellings among the closest entries only,
- * because it takes up to a second for the whole list.
+ * because it takes seconds for the whole list.
  */
 export function findPlaces(placeIndex, typedText) {
-  const query = normalizeQuery(typedText);
-  if (query.length < MIN_QUERY_LENGTH) return [];
+  const queries = listQueries(typedText);
+  if (queries[0].length < MIN_QUERY_LENGTH) return [];
 
-  const entries = listOverlappingEntries(placeIndex, query);
-  const candidates = entries.slice(0, CANDIDATE_COUNT);
-  const prefixMatches = entries.filter((entry) => entry.text.startsWith(query));
-  const words = query.split(' ');
-  const fuse = new Fuse(candidates, { keys: ['text'], threshold: 0.4, ignoreLocation: true });
+  const results = queries.map((query) => matchQuery(placeIndex, query));
   const matches = new Set([
-    ...prefixMatches.filter((entry) => entry.name === query),
-    ...prefixMatches.slice(0, SUGGESTION_COUNT),
-    ...candidates.filter((entry) => words.every((word) => ` ${entry.text}`.includes(` ${word}`))),
-    ...fuse.search(query).map((result) => result.item),
+    ...results.flatMap((result) => result.exactMatches),
+    ...results.flatMap((result) => result.partialMatches),
   ]);
+  if (matches.size < SUGGESTION_COUNT) {
+    const threshold = matches.size === 0 ? LOOSE_THRESHOLD : STRICT_THRESHOLD;
+    listMisspelledMatches(results, threshold).forEach((entry) => matches.add(entry));
+  }
   return [...matches].slice(0, SUGGESTION_COUNT).map((entry) => entry.place);
 }
