@@ -40,11 +40,14 @@ export function mergeQueuedNotes(serverNotes, queueEntries) {
   return sortNewestFirst([...queuedNotes, ...serverNotes.filter((note) => !queuedNotesById.has(note.id))], 'createdAt');
 }
 
-/** Adds the outcomes of queued notes to the project's contacts, so that the call list is right while offline. */
+/** Applies the queued writes to the project's contacts, so that the call list is right while offline. */
 export function mergeQueuedContacts(project, queueEntries) {
+  if (queueEntries.length === 0) return project;
   const queuedContacts = mergeQueuedNotes([], queueEntries)
     .filter((note) => note.outcome)
     .map((note) => ({ ...note, at: note.createdAt }));
-  if (queuedContacts.length === 0) return project;
-  return { ...project, contacts: sortNewestFirst([...queuedContacts, ...project.contacts], 'at') };
+  // A contact carries no note id. Its time is that of its note.
+  const queuedTimesMs = queueEntries.map((entry) => Date.parse(entry.note.createdAt));
+  const otherContacts = project.contacts.filter((contact) => !queuedTimesMs.includes(Date.parse(contact.at)));
+  return { ...project, contacts: sortNewestFirst([...queuedContacts, ...otherContacts], 'at') };
 }

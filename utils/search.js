@@ -1,3 +1,5 @@
+import maxBy from 'lodash/maxBy';
+
 import { computeDistanceKm } from './geo';
 import { getMatchStatus } from './hospitalStatus';
 
@@ -64,18 +66,21 @@ function containsAllResults(search, params) {
 
 /**
  * Answers `params` from cached searches (`{ params, items, hasMore, fetchedAtMs }`, newest first).
+ * It uses the newest one that holds every result, else the one that holds most.
  * Returns null when none has the same origin, bed type and specialty.
  */
 export function searchCachedResults(cachedSearches, params, nowMs) {
   const candidates = cachedSearches.filter((search) => hasSameOriginAndNeed(search.params, params));
-  const completeSearch = candidates.find((search) => containsAllResults(search, params));
-  const source = completeSearch ?? candidates[0];
-  if (!source) return null;
-  return {
-    items: applyFilters(source.items, params, nowMs),
-    isPartial: !completeSearch,
-    fetchedAtMs: source.fetchedAtMs,
-  };
+  // Oldest first, so that each hospital's newest status is the one that stays in the map.
+  const allMatches = candidates.flatMap((search) => search.items).reverse();
+  const newestMatchesById = new Map(allMatches.map((match) => [match.id, match]));
+  const listNewestMatches = (search) => search.items.map((match) => newestMatchesById.get(match.id));
+  const results = candidates.map((search) => ({
+    items: applyFilters(listNewestMatches(search), params, nowMs),
+    isPartial: !containsAllResults(search, params),
+    fetchedAtMs: search.fetchedAtMs,
+  }));
+  return results.find((result) => !result.isPartial) ?? maxBy(results, (result) => result.items.length) ?? null;
 }
 
 export function listNearestHospitals(directoryEntries, origin) {

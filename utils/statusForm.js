@@ -32,26 +32,28 @@ export function getFormValues(hospital, edits) {
   return { ...flattenStatus(hospital), ...Object.fromEntries(editedValues) };
 }
 
-/** Returns the edits after `changes`. Setting a field to its published value removes its edit. */
+/** Returns the edits after `changes`. Setting a field back to its unchanged published value removes its edit. */
 export function applyChanges(hospital, edits, changes) {
   const publishedValues = flattenStatus(hospital);
   const newEdits = { ...edits };
   for (const [field, value] of Object.entries(changes)) {
-    if (value === publishedValues[field]) delete newEdits[field];
-    else newEdits[field] = { baseValue: publishedValues[field], ...edits[field], value };
+    const edit = { baseValue: publishedValues[field], ...edits[field], value };
+    if (value === publishedValues[field] && value === edit.baseValue) delete newEdits[field];
+    else newEdits[field] = edit;
   }
   return newEdits;
 }
 
 /** Keeps only the edits that the user made while `publishedEdits` were being sent. */
 export function removePublishedEdits(edits, publishedEdits) {
-  const laterEdits = Object.entries(edits)
-    .filter(([field, edit]) => edit !== publishedEdits[field])
-    .map(([field, edit]) => [
-      field,
-      publishedEdits[field] ? { ...edit, baseValue: publishedEdits[field].value } : edit,
-    ]);
-  return Object.fromEntries(laterEdits);
+  const laterEdits = { ...edits };
+  for (const [field, publishedEdit] of Object.entries(publishedEdits)) {
+    // A field without an edit was set back to its earlier value, which now differs from the published one.
+    const value = edits[field] ? edits[field].value : publishedEdit.baseValue;
+    if (value === publishedEdit.value) delete laterEdits[field];
+    else laterEdits[field] = { value, baseValue: publishedEdit.value };
+  }
+  return laterEdits;
 }
 
 export function listFormUnits(values) {
