@@ -1,6 +1,6 @@
-import { getCrashlytics, recordError } from '@react-native-firebase/crashlytics';
+import Constants from 'expo-constants';
 
-/** Crashlytics throws when Firebase is not configured. The report is then dropped and the app carries on. */
+/** When Crashlytics fails, the report is dropped and the app carries on. */
 function runIgnoringErrors(action) {
   try {
     action();
@@ -10,6 +10,10 @@ function runIgnoringErrors(action) {
 }
 
 export function createCrashReporter() {
+  if (!Constants.expoConfig.extra?.isFirebaseConfigured) return { recordError: () => {} };
+
+  // Required here, not imported: the package throws on load in a build without its native modules.
+  const { getCrashlytics, recordError } = require('@react-native-firebase/crashlytics');
   // The first call installs Crashlytics' handlers for uncaught errors and unhandled rejections.
   runIgnoringErrors(() => getCrashlytics());
   return { recordError: (error) => runIgnoringErrors(() => recordError(getCrashlytics(), error)) };
