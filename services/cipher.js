@@ -18,6 +18,9 @@ export const cipher = {
     const key = await AESEncryptionKey.import(encodedKey, 'base64');
     // The Android implementation of fromCombined takes bytes only, although its type also allows Base64.
     const sealedData = AESSealedData.fromCombined(toByteArray(ciphertext));
-    return new TextDecoder().decode(await aesDecryptAsync(sealedData, key));
+    const bytes = await aesDecryptAsync(sealedData, key);
+    // Android returns the cipher's whole output buffer, which on older versions ends in zeros where the tag was.
+    const byteCount = sealedData.combinedSize - sealedData.ivSize - sealedData.tagSize;
+    return new TextDecoder().decode(bytes.subarray(0, byteCount));
   },
 };

@@ -1,6 +1,7 @@
 import Constants from 'expo-constants';
 import { randomUUID } from 'expo-crypto';
 import * as Device from 'expo-device';
+import { Platform } from 'react-native';
 
 import { cipher } from './cipher';
 import { files } from './files';
@@ -12,6 +13,9 @@ import { secureStore } from './secureStore';
 import { sharing } from './sharing';
 import { systemEvents } from './systemEvents';
 
+// Device.osName is a build fingerprint on some Android phones.
+const OS_NAME = Platform.select({ ios: 'iOS', android: 'Android' });
+
 /**
  * Returns the services that every entry point shares. The entry point adds `notifications` and `crashReporter`,
  * whose native modules need a development or release build.
@@ -21,7 +25,7 @@ export function createDeviceServices(apiUrl) {
     apiUrl,
     appVersion: Constants.expoConfig.version,
     // The model, not the name that the owner gave the phone, which often holds their own name.
-    deviceName: [Device.modelName, Device.osName].filter(Boolean).join(', ').slice(0, 100),
+    deviceName: [Device.modelName, OS_NAME].filter(Boolean).join(', ').slice(0, 100),
     createId: randomUUID,
     network: createNetwork(apiUrl),
     WebSocket,
