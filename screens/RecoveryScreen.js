@@ -1,20 +1,14 @@
 import Button from '../components/basic/Button';
 import Screen from '../components/layout/Screen';
-import ScrollContent from '../components/layout/ScrollContent';
 import EmptyState from '../components/states/EmptyState';
 
+/** It renders outside the runtime, so it must use no component that needs one. */
 export default function RecoveryScreen({ resetErrorBoundary }) {
   return (
     <Screen>
-      <ScrollContent>
-        <EmptyState
-          icon="bandage-outline"
-          title="Something went wrong"
-          message="Wardline hit an unexpected problem. Your saved and queued notes are kept."
-        >
-          <Button label="Reopen Wardline" icon="refresh" onPress={resetErrorBoundary} />
-        </EmptyState>
-      </ScrollContent>
+      <EmptyState icon="bandage-outline" title="Something went wrong" message="Your saved and queued notes are kept.">
+        <Button label="Reopen Wardline" icon="refresh" onPress={resetErrorBoundary} />
+      </EmptyState>
     </Screen>
   );
 }

@@ -8,7 +8,7 @@ export default function Row({ gap = 'sm', isSpread, canWrap, isTopAligned, style
     <View
       style={[
         styles.row,
-        { gap: spacing[gap] },
+        { columnGap: spacing[gap], rowGap: spacing[gap] },
         isSpread && styles.spread,
         canWrap && styles.wrapping,
         isTopAligned && styles.topAligned,

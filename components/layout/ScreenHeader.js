@@ -37,7 +37,7 @@ export default function ScreenHeader({ title, subtitle, exit, actions, children 
 
 const styles = StyleSheet.create({
   header: {
-    gap: spacing.sm,
+    gap: 10,
     paddingHorizontal: spacing.lg,
     paddingBottom: spacing.md,
     borderBottomWidth: 1,

@@ -1,4 +1,4 @@
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 
 import { OUTCOMES } from '../../constants/projects';
 import { colors, tones } from '../../constants/theme';
@@ -9,8 +9,11 @@ import Touchable from '../basic/Touchable';
 import { inputStyles } from '../forms/inputStyles';
 import Row from '../layout/Row';
 
+const MIN_OPTION_WIDTH = 135;
+
 /** Tapping the selected outcome clears it, because an outcome is optional. */
 export default function OutcomePicker({ value, onChange }) {
+  const flexBasis = MIN_OPTION_WIDTH * Math.max(1, useWindowDimensions().fontScale);
   return (
     <Row canWrap role="radiogroup" aria-label="Outcome">
       {toOptions(OUTCOMES).map((option) => {
@@ -26,6 +29,7 @@ export default function OutcomePicker({ value, onChange }) {
             style={[
               inputStyles.box,
               styles.option,
+              { flexBasis },
               isSelected && { backgroundColor: background, borderColor: text, boxShadow: `0 0 0 1px ${text}` },
             ]}
           >
@@ -44,5 +48,5 @@ export default function OutcomePicker({ value, onChange }) {
 }
 
 const styles = StyleSheet.create({
-  option: { flexGrow: 1, minWidth: '45%', justifyContent: 'flex-start', backgroundColor: colors.card },
+  option: { flexGrow: 1, justifyContent: 'flex-start', backgroundColor: colors.card },
 });

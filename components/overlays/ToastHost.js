@@ -2,7 +2,7 @@ import { StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast from 'react-native-toast-message';
 
-import { shadows, spacing } from '../../constants/theme';
+import { colors, shadows, spacing } from '../../constants/theme';
 import AppText from '../basic/AppText';
 import IconTile from '../basic/IconTile';
 import Card from '../layout/Card';
@@ -21,8 +21,14 @@ function ToastMessage({ title, detail, icon, tone, onPress }) {
     <Card onPress={handlePress} style={styles.toast}>
       <IconTile icon={icon} tone={tone} size={36} />
       <Column isFlexible>
-        <AppText variant="label">{title}</AppText>
-        {detail && <AppText variant="caption">{detail}</AppText>}
+        <AppText variant="label" color={colors.inverseText}>
+          {title}
+        </AppText>
+        {detail && (
+          <AppText variant="caption" color={colors.strongBorder}>
+            {detail}
+          </AppText>
+        )}
       </Column>
     </Card>
   );
@@ -42,6 +48,8 @@ const styles = StyleSheet.create({
     alignSelf: 'stretch',
     marginHorizontal: spacing.lg,
     padding: spacing.md,
+    borderWidth: 0,
+    backgroundColor: colors.text,
     boxShadow: shadows.floating,
   },
 });

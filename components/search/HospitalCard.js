@@ -8,7 +8,7 @@ import { getContactBadge } from '../../utils/callList';
 import { formatDistance } from '../../utils/geo';
 import { describePercent, getMatchStatus, STALE_BADGE } from '../../utils/hospitalStatus';
 import { formatLocality } from '../../utils/places';
-import { formatCount, joinDetails, joinPhrases } from '../../utils/text';
+import { formatCount, joinPhrases } from '../../utils/text';
 import { formatDataAge } from '../../utils/time';
 import AppText from '../basic/AppText';
 import Badge from '../basic/Badge';
@@ -22,25 +22,26 @@ import Row from '../layout/Row';
 
 const BEST_BADGE = { label: 'Best chance', icon: 'star', tone: 'info' };
 
+function listCaptions(match, nowMs) {
+  if (match.isUnconfirmed) return [HOSPITAL_TYPE_LABELS[match.type], 'No estimate'];
+  const age = match.bedsUpdatedAt && `updated ${formatDataAge(match.bedsUpdatedAt, nowMs)}`;
+  return [age, match.probability.isLowConfidence && 'low confidence'].filter(Boolean);
+}
+
 function HospitalCard({ match, bedType, contact, isBest, onOpen, onCall }) {
   const nowMs = useNowMs();
   const { badge, isStale, percent, tileTone } = getMatchStatus(match, nowMs);
   const leadBadge = contact ? getContactBadge(contact, nowMs) : isBest && BEST_BADGE;
   const statusBadges = isStale ? [badge, STALE_BADGE] : [badge];
   const locality = formatLocality(match);
-  const caption = match.isUnconfirmed
-    ? joinDetails(HOSPITAL_TYPE_LABELS[match.type], 'No estimate')
-    : joinDetails(
-        match.bedsUpdatedAt && `updated ${formatDataAge(match.bedsUpdatedAt, nowMs)}`,
-        match.probability.isLowConfidence && 'low confidence',
-      );
+  const captions = listCaptions(match, nowMs);
   const sentence = joinPhrases(
     match.name,
     formatDistance(match.distanceKm),
     match.openBeds !== null && `${formatCount(match.openBeds, `${BED_TYPE_LABELS[bedType]} bed`)} open`,
     ...statusBadges.map(({ label }) => label),
     !match.isUnconfirmed && describePercent(percent),
-    caption,
+    ...captions,
     leadBadge && leadBadge.label,
   );
 
@@ -70,9 +71,13 @@ function HospitalCard({ match, bedType, contact, isBest, onOpen, onCall }) {
           {statusBadges.map((statusBadge) => (
             <Badge key={statusBadge.label} {...statusBadge} />
           ))}
-          <AppText variant="caption" style={styles.caption}>
-            {caption}
-          </AppText>
+          <View style={styles.captions}>
+            {captions.map((caption) => (
+              <AppText key={caption} variant="caption">
+                {caption}
+              </AppText>
+            ))}
+          </View>
         </Row>
       </Card>
       <View style={styles.callButton}>
@@ -94,6 +99,6 @@ const styles = StyleSheet.create({
     minHeight: sizes.touchTarget,
     paddingRight: sizes.touchTarget + spacing.md,
   },
-  caption: { flexGrow: 1, flexBasis: 104 },
+  captions: { maxWidth: '100%' },
   callButton: { position: 'absolute', right: spacing.lg + 6, bottom: spacing.sm },
 });

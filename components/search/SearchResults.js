@@ -78,7 +78,7 @@ function MatchList({ results, query, origin, project, filters, onChangeFilters, 
   const bestMatch =
     includesBest &&
     findMostProbable(
-      items.filter((match) => !findContact(project, match.id)),
+      items.filter((match) => match.diversion === 'open' && !findContact(project, match.id)),
       nowMs,
     );
   return (

@@ -48,7 +48,7 @@ export default function InviteCodeInput({ value, onChangeText, onSubmit }) {
 }
 
 const styles = StyleSheet.create({
-  boxes: { gap: 6 },
+  boxes: { columnGap: 6 },
   box: { flex: 1, justifyContent: 'center', paddingHorizontal: 0 },
   // iOS ignores touches on, and VoiceOver skips, a view with an opacity below 0.01.
   input: { opacity: 0.02, color: 'transparent' },

@@ -45,8 +45,10 @@ export default function JoinTeamScreen({ navigation }) {
   const [teamName, setTeamName] = useState('');
   const nameError = nameSchema.safeParse(teamName).error?.issues[0].message;
   const isValid = isCreating ? !nameError : inviteCode.length === INVITE_CODE_LENGTH;
-  const join = useFormAction(() => joinTeam(isCreating ? { teamName } : { inviteCode }));
-  const submitForm = () => isValid && join.run();
+  const join = useFormAction(() => joinTeam({ inviteCode }));
+  const create = useFormAction(() => joinTeam({ teamName }));
+  const action = isCreating ? create : join;
+  const submitForm = () => isValid && action.run();
 
   return (
     <AuthLayout
@@ -54,11 +56,11 @@ export default function JoinTeamScreen({ navigation }) {
       introduction="Your team shares transfers, notes and alerts."
       footer={
         <>
-          <SubmitError error={join.error} />
+          <SubmitError error={action.error} />
           <Button
             label={isCreating ? 'Create team' : 'Join team'}
             isDisabled={!isValid}
-            isLoading={join.isPending}
+            isLoading={action.isPending}
             onPress={submitForm}
           />
         </>

@@ -32,6 +32,6 @@ export default function HospitalHeader({ match, origin }) {
 }
 
 const styles = StyleSheet.create({
-  badges: { gap: 6 },
+  badges: { columnGap: 6, rowGap: 6 },
   age: { flexGrow: 1 },
 });

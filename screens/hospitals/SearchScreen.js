@@ -61,7 +61,8 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'flex-start',
     gap: spacing.xs,
-    marginVertical: -spacing.sm,
+    marginTop: -10,
+    marginBottom: -spacing.lg,
   },
   changeLabel: { flexShrink: 0, marginLeft: spacing.xs },
 });

@@ -30,6 +30,7 @@ function CallRow({ hospital, contact, isNext, onOpen, onCall }) {
   const isStatusNotable = hospital.diversion !== 'open' || !hospital.statusUpdatedAt;
   const caption = joinDetails(
     isStatusNotable && badge.label,
+    hospital.probability?.hasSpecialty === false && 'Specialty unavailable',
     hospital.openBeds !== null && `${hospital.openBeds} open`,
     formatDistance(hospital.distanceKm),
   );

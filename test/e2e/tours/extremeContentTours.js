@@ -13,7 +13,7 @@ const HOSPITAL_NAME = 'Brothers of the Southern Bays Memorial Hospital and Regio
 const LABEL = 'Polytrauma with bilateral femur fractures, resuscitation bay';
 const DISPLAY_NAME = 'Overnight Interfacility Transfer Coordinator for the Region';
 const TEAM_NAME = 'Northern Lakes Regional Emergency Medicine and Transfer Desk';
-const NOTE_TEXT = 'Receiving team wants imaging pushed ahead and two units of blood on board. '
+const NOTE_TEXT = 'Receiving team wants imaging pushed ahead and three units of blood on board. '
   .repeat(27)
   .slice(0, 2000);
 const MEMBER_COUNT = 50;
