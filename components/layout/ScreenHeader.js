@@ -10,8 +10,19 @@ import IconButton from '../basic/IconButton';
 
 const EXIT_BUTTONS = { back: { icon: 'chevron-back', label: 'Back' }, close: { icon: 'close', label: 'Close' } };
 
-/** `exit` is "back" or "close" on a stack screen, and absent on a tab. */
-export default function ScreenHeader({ title, subtitle, exit, actions, children }) {
+function HeaderCaption({ lineCount, children }) {
+  return (
+    <AppText variant="caption" numberOfLines={lineCount} maxFontSizeMultiplier={fontScaleLimits.title}>
+      {children}
+    </AppText>
+  );
+}
+
+/**
+ * `exit` is "back" or "close" on a stack screen, and absent on a tab.
+ * `status` has its own line, so that a long subtitle cannot cut it off.
+ */
+export default function ScreenHeader({ title, subtitle, status, exit, actions, children }) {
   const navigation = useNavigation();
   const insets = useSafeAreaInsets();
   return (
@@ -22,11 +33,8 @@ export default function ScreenHeader({ title, subtitle, exit, actions, children 
           <AppText variant={exit ? 'detailTitle' : 'screenTitle'} role="heading" numberOfLines={2}>
             {title}
           </AppText>
-          {Boolean(subtitle) && (
-            <AppText variant="caption" numberOfLines={2} maxFontSizeMultiplier={fontScaleLimits.title}>
-              {subtitle}
-            </AppText>
-          )}
+          {Boolean(subtitle) && <HeaderCaption lineCount={status ? 1 : 2}>{subtitle}</HeaderCaption>}
+          {status && <HeaderCaption lineCount={2}>{status}</HeaderCaption>}
         </Column>
         {actions && <Row>{actions}</Row>}
       </Row>

@@ -1,11 +1,12 @@
 import { useEffect } from 'react';
-import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import Backdrop from './Backdrop';
+import SheetContent from './SheetContent';
 import { colors, fontScaleLimits, radii, spacing } from '../../constants/theme';
 import AppText from '../basic/AppText';
 import IconButton from '../basic/IconButton';
@@ -67,9 +68,7 @@ export default function Sheet({ title, subtitle, isFullHeight, footer, onDismiss
             </Row>
           </View>
         </GestureDetector>
-        <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
-          {children}
-        </ScrollView>
+        <SheetContent>{children}</SheetContent>
         {footer && <View style={styles.footer}>{footer}</View>}
       </Animated.View>
     </KeyboardAvoidingView>
@@ -93,7 +92,6 @@ const styles = StyleSheet.create({
     borderRadius: radii.round,
     backgroundColor: colors.strongBorder,
   },
-  content: { gap: spacing.lg, padding: spacing.lg, paddingTop: spacing.sm },
   footer: {
     gap: spacing.sm,
     paddingHorizontal: spacing.lg,

@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { BED_TYPE_LABELS, HOSPITAL_TYPE_LABELS } from '../../constants/hospitals';
 import { sizes, spacing } from '../../constants/theme';
+import { useIsNarrow } from '../../hooks/useIsNarrow';
 import { useNowMs } from '../../hooks/useRuntime';
 import { getContactBadge } from '../../utils/callList';
 import { formatDistance } from '../../utils/geo';
@@ -30,6 +31,7 @@ function listCaptions(match, nowMs) {
 
 function HospitalCard({ match, bedType, contact, isBest, onOpen, onCall }) {
   const nowMs = useNowMs();
+  const isNarrow = useIsNarrow();
   const { badge, isStale, percent, tileTone } = getMatchStatus(match, nowMs);
   const leadBadge = contact ? getContactBadge(contact, nowMs) : isBest && BEST_BADGE;
   const statusBadges = isStale ? [badge, STALE_BADGE] : [badge];
@@ -44,16 +46,16 @@ function HospitalCard({ match, bedType, contact, isBest, onOpen, onCall }) {
     ...captions,
     leadBadge && leadBadge.label,
   );
+  const name = <AppText variant="cardTitle">{match.name}</AppText>;
 
   return (
     <View>
       <Card aria-label={sentence} onPress={() => onOpen(match)} style={styles.card}>
+        {isNarrow && name}
         <Row gap="md" style={styles.summary}>
           <BedTile hospitalId={match.id} openBeds={match.openBeds} bedType={bedType} tone={tileTone} />
           <Column isFlexible>
-            <AppText variant="cardTitle" numberOfLines={4}>
-              {match.name}
-            </AppText>
+            {!isNarrow && name}
             <AppText variant="caption">
               <AppText variant="strongCaption">{formatDistance(match.distanceKm)}</AppText>
               {locality && ` · ${locality}`}

@@ -19,6 +19,7 @@ import SkeletonCards from '../../components/states/SkeletonCards';
 import { useSignOutAction } from '../../components/useSignOutAction';
 import { PUSH_SCOPES, ROLE_LABELS } from '../../constants/accounts';
 import { useAccountRequests } from '../../hooks/useAccount';
+import { useIsNarrow } from '../../hooks/useIsNarrow';
 import { useShowOverlay } from '../../hooks/useOverlay';
 import { useCurrentUser } from '../../hooks/useRuntime';
 import { useTeam } from '../../hooks/useTeam';
@@ -79,6 +80,7 @@ function TeamSection({ query }) {
 export default function AccountScreen({ navigation }) {
   const user = useCurrentUser();
   const teamQuery = useTeam();
+  const isNarrow = useIsNarrow();
   const signOut = useSignOutAction();
   const getLinkProps = (screenName) => ({ hasChevron: true, onPress: () => navigation.navigate(screenName) });
 
@@ -90,7 +92,7 @@ export default function AccountScreen({ navigation }) {
         <TeamSection query={teamQuery} />
         <RowCard>
           <ListRow icon="notifications" title="Notifications" {...getLinkProps('NotificationSettings')}>
-            <AppText variant="caption">{PUSH_SCOPES[user.pushScope].label}</AppText>
+            {!isNarrow && <AppText variant="caption">{PUSH_SCOPES[user.pushScope].label}</AppText>}
           </ListRow>
           <ListRow icon="lock-closed" title="Password and devices" {...getLinkProps('Security')} />
           <ListRow icon="information-circle" title="About Wardline" {...getLinkProps('About')} />

@@ -36,7 +36,9 @@ function MemberCard({ member, hospitalName, onPress }) {
           <AppText variant="rowTitle">
             {member.isCurrentUser ? `${member.displayName} (you)` : member.displayName}
           </AppText>
-          <AppText variant="caption">{member.email}</AppText>
+          <AppText variant="caption" numberOfLines={1} ellipsizeMode="middle">
+            {member.email}
+          </AppText>
           {member.role !== 'coordinator' && (
             <Row canWrap gap="xs">
               {member.role === 'admin' && <Badge label={ROLE_LABELS.admin} tone="info" />}

@@ -15,7 +15,7 @@ import { useHospital } from '../../hooks/useHospitals';
 import { useCurrentUser, useNowMs } from '../../hooks/useRuntime';
 import { useSearchFilters } from '../../hooks/useSearch';
 import { isRefusalError } from '../../utils/errors';
-import { joinDetails, toOptions } from '../../utils/text';
+import { toOptions } from '../../utils/text';
 import { formatDataAge } from '../../utils/time';
 
 const VIEW_OPTIONS = toOptions({ status: 'Status', demand: 'Demand', nearby: 'Nearby' });
@@ -38,7 +38,8 @@ function HospitalBeds({ query, onOpenFeed }) {
     <Screen>
       <ScreenHeader
         title="Beds"
-        subtitle={joinDetails(hospital.name, describeLastPublish(hospital, nowMs))}
+        subtitle={hospital.name}
+        status={describeLastPublish(hospital, nowMs)}
         actions={<IconButton icon="settings-outline" label="Automatic feed" onPress={onOpenFeed} />}
       >
         <SegmentedControl isTabs label="View" options={VIEW_OPTIONS} value={view} onChange={setView} />

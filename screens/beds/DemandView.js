@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import DeclineReasonsCard from './DeclineReasonsCard';
 import AppText from '../../components/basic/AppText';
@@ -14,10 +14,13 @@ import { useDemand } from '../../hooks/useHospitals';
 import { useNowMs } from '../../hooks/useRuntime';
 import { getBedCountTone, isCountStale } from '../../utils/hospitalStatus';
 
+const MIN_TILE_WIDTH = 88;
+
 function CountTile({ count, label, tone }) {
+  const { fontScale } = useWindowDimensions();
   const { background, text } = tones[tone];
   return (
-    <View accessible style={[styles.tile, { backgroundColor: background }]}>
+    <View accessible style={[styles.tile, { flexBasis: MIN_TILE_WIDTH * fontScale, backgroundColor: background }]}>
       <AppText variant="screenTitle" color={text}>
         {count ?? '?'}
       </AppText>
@@ -75,5 +78,5 @@ export default function DemandView({ hospital }) {
 
 const styles = StyleSheet.create({
   tiles: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
-  tile: { flexGrow: 1, minWidth: '30%', padding: spacing.md, borderRadius: radii.tile },
+  tile: { flexGrow: 1, padding: spacing.md, borderRadius: radii.tile },
 });

@@ -1,3 +1,4 @@
+import FacilityBadges from './FacilityBadges';
 import AppText from '../../components/basic/AppText';
 import Badge from '../../components/basic/Badge';
 import Button from '../../components/basic/Button';
@@ -7,6 +8,7 @@ import Divider from '../../components/layout/Divider';
 import Row from '../../components/layout/Row';
 import SectionTitle from '../../components/layout/SectionTitle';
 import { HOSPITAL_TYPE_LABELS, SPECIALTY_LABELS } from '../../constants/hospitals';
+import { useIsNarrow } from '../../hooks/useIsNarrow';
 import { useServices } from '../../hooks/useRuntime';
 import { formatPhoneNumber } from '../../utils/phone';
 import { formatLocality } from '../../utils/places';
@@ -15,6 +17,7 @@ import { showWarningToast } from '../../utils/toast';
 
 export default function HospitalFacts({ hospital, requiredSpecialty }) {
   const { links } = useServices();
+  const isNarrow = useIsNarrow();
   const openDirections = () =>
     links.openDirections(hospital).catch(() => showWarningToast('This phone has no maps app'));
   const otherSpecialties = hospital.specialties.filter((specialty) => specialty !== requiredSpecialty);
@@ -30,6 +33,7 @@ export default function HospitalFacts({ hospital, requiredSpecialty }) {
           {otherSpecialties.map((specialty) => (
             <Badge key={specialty} label={SPECIALTY_LABELS[specialty]} />
           ))}
+          {isNarrow && <FacilityBadges hospital={hospital} />}
           {hospital.specialties.length === 0 && <AppText variant="caption">No specialties are listed.</AppText>}
         </Row>
       </Card>

@@ -1,9 +1,11 @@
 import { StyleSheet } from 'react-native';
 
+import FacilityBadges from './FacilityBadges';
 import AppText from '../../components/basic/AppText';
 import Badge from '../../components/basic/Badge';
 import Row from '../../components/layout/Row';
 import ScreenHeader from '../../components/layout/ScreenHeader';
+import { useIsNarrow } from '../../hooks/useIsNarrow';
 import { useNowMs } from '../../hooks/useRuntime';
 import { computeDistanceKm, formatDistance } from '../../utils/geo';
 import { getMatchStatus, STALE_BADGE } from '../../utils/hospitalStatus';
@@ -13,6 +15,7 @@ import { formatDataAge } from '../../utils/time';
 
 export default function HospitalHeader({ match, origin }) {
   const nowMs = useNowMs();
+  const isNarrow = useIsNarrow();
   const { badge, isStale } = getMatchStatus(match, nowMs);
   const updatedAt = match.bedsUpdatedAt ?? match.statusUpdatedAt;
   const distance = origin && `${formatDistance(computeDistanceKm(origin, match))} straight line`;
@@ -24,8 +27,7 @@ export default function HospitalHeader({ match, origin }) {
         <AppText variant="caption" style={styles.age}>
           {updatedAt && `updated ${formatDataAge(updatedAt, nowMs)}`}
         </AppText>
-        {match.traumaLevel && <Badge label={`Trauma ${match.traumaLevel}`} />}
-        {match.hasHelipad && <Badge label="Helipad" />}
+        {!isNarrow && <FacilityBadges hospital={match} />}
       </Row>
     </ScreenHeader>
   );

@@ -1,4 +1,3 @@
-import { useCallback, useEffect, useState } from 'react';
 import { StyleSheet } from 'react-native';
 
 import OriginPrompt from './OriginPrompt';
@@ -9,22 +8,12 @@ import Touchable from '../../components/basic/Touchable';
 import Screen from '../../components/layout/Screen';
 import SearchResults from '../../components/search/SearchResults';
 import { colors, spacing } from '../../constants/theme';
-import { useGpsOrigin } from '../../hooks/usePlaces';
 import { useSearchFilters } from '../../hooks/useSearch';
+import { useSearchOrigin } from '../../hooks/useSearchOrigin';
 
 export default function SearchScreen() {
   const [filters, changeFilters] = useSearchFilters();
-  const [origin, setOrigin] = useState(null);
-  const { locateDevice, isLocating, failure } = useGpsOrigin();
-
-  // An origin that the user typed meanwhile wins over a late GPS fix.
-  const locateOrigin = useCallback(
-    () => locateDevice().then((result) => setOrigin((typedOrigin) => typedOrigin ?? result.origin)),
-    [locateDevice],
-  );
-  useEffect(() => {
-    locateOrigin();
-  }, [locateOrigin]);
+  const { origin, setOrigin, locateOrigin, isLocating, failure } = useSearchOrigin();
 
   return (
     <Screen>

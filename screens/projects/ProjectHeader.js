@@ -1,4 +1,4 @@
-import { StyleSheet, useWindowDimensions } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import StatusSteps from './StatusSteps';
 import { useProjectActions } from './useProjectActions';
@@ -10,21 +10,23 @@ import Touchable from '../../components/basic/Touchable';
 import Row from '../../components/layout/Row';
 import ScreenHeader from '../../components/layout/ScreenHeader';
 import { PROJECT_STATUSES, URGENCIES } from '../../constants/projects';
+import { useIsNarrow } from '../../hooks/useIsNarrow';
 import { useNowMs } from '../../hooks/useRuntime';
 import { formatNeed } from '../../utils/hospitalStatus';
 import { getProjectOrigin } from '../../utils/search';
 import { joinDetails } from '../../utils/text';
 import { formatElapsedTime, formatRecentTime } from '../../utils/time';
 
-// On a shorter screen, or with larger text, the steps would leave too little room for the call list.
-const MIN_HEIGHT_FOR_STEPS = 640;
-
+/** When room is short, the age and the steps give way to the call list. */
 export default function ProjectHeader({ project }) {
   const nowMs = useNowMs();
-  const { height, fontScale } = useWindowDimensions();
+  const isNarrow = useIsNarrow();
   const { chooseStatus, chooseAssignee, openMenu, isPending } = useProjectActions(project);
   const isClosed = project.status === 'closed';
   const status = PROJECT_STATUSES[project.status];
+  const age = isClosed
+    ? `opened ${formatRecentTime(project.createdAt, nowMs)}`
+    : `open ${formatElapsedTime(project.createdAt, nowMs)}`;
 
   return (
     <ScreenHeader
@@ -41,11 +43,7 @@ export default function ProjectHeader({ project }) {
             <Badge {...status} trailingIcon={isClosed ? undefined : 'chevron-down'} />
           </Touchable>
           <Badge {...URGENCIES[project.urgency]} />
-          <AppText variant="caption">
-            {isClosed
-              ? `opened ${formatRecentTime(project.createdAt, nowMs)}`
-              : `open ${formatElapsedTime(project.createdAt, nowMs)}`}
-          </AppText>
+          {!isNarrow && <AppText variant="caption">{age}</AppText>}
         </Row>
         <Touchable
           aria-label={`Assigned to: ${project.assigneeName ?? 'nobody'}`}
@@ -56,7 +54,7 @@ export default function ProjectHeader({ project }) {
           <Avatar name={project.assigneeName} fallbackIcon="person-add" />
         </Touchable>
       </Row>
-      {!isClosed && height / fontScale >= MIN_HEIGHT_FOR_STEPS && <StatusSteps status={project.status} />}
+      {!isClosed && !isNarrow && <StatusSteps status={project.status} />}
     </ScreenHeader>
   );
 }
