@@ -6,6 +6,9 @@ const TRANSFORMED_PACKAGES = [
   'standard-navigation',
 ];
 
+// The presets would select the browser builds of these packages, and Jest has no XMLHttpRequest or WebSocket.
+const NODE_BUILD_PACKAGES = ['axios', 'ws', 'yaml'];
+
 function createProject(platform) {
   return {
     preset: `jest-expo/${platform}`,
@@ -15,9 +18,18 @@ function createProject(platform) {
     setupFiles: ['react-native-gesture-handler/jestSetup'],
     setupFilesAfterEnv: ['<rootDir>/test/support/setUpJest.js'],
     transformIgnorePatterns: [`node_modules/(?!(${TRANSFORMED_PACKAGES.join('|')}))`],
-    // Jest has no XMLHttpRequest, so only axios's Node build reaches the fake API.
-    moduleNameMapper: { '^axios$': require.resolve('axios'), '^ws$': require.resolve('ws') },
+    moduleNameMapper: {
+      ...Object.fromEntries(NODE_BUILD_PACKAGES.map((name) => [`^${name}$`, require.resolve(name)])),
+      // Metro bundles this source. In the CommonJS build, Babel does not recognize the gesture callbacks as worklets.
+      '^react-native-gesture-handler/ReanimatedSwipeable$':
+        'react-native-gesture-handler/src/components/ReanimatedSwipeable',
+    },
   };
 }
 
-module.exports = { projects: ['ios', 'android'].map(createProject), testTimeout: 60_000 };
+module.exports = {
+  projects: ['ios', 'android'].map(createProject),
+  // The default leaves one core unused, which doubles the run on a machine with two.
+  maxWorkers: '100%',
+  testTimeout: 60_000,
+};
