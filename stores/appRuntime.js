@@ -43,7 +43,11 @@ export function createAppRuntime(services) {
     queryClient: createQueryClient(),
 
     async restoreStoredData() {
-      services.sharing.deleteLeftoverPdfs();
+      try {
+        services.sharing.deleteLeftoverPdfs();
+      } catch (error) {
+        services.crashReporter.recordError(error);
+      }
       await clockStore.getState().restoreOffset();
       await sessionStore.getState().restoreSession();
     },

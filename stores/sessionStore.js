@@ -16,7 +16,12 @@ export function createSessionStore(storage) {
 
     async restoreSession() {
       const session = await storage.readSession();
-      const profile = session && (await storage.getUserStorage(session.userId).getItem(STORAGE_NAMES.profile));
+      if (!session) return;
+      // An unreadable profile must not block every launch: signing in writes it again.
+      const profile = await storage
+        .getUserStorage(session.userId)
+        .getItem(STORAGE_NAMES.profile)
+        .catch(() => null);
       if (profile) set({ token: session.token, user: JSON.parse(profile) });
     },
 
