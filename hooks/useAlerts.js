@@ -3,13 +3,16 @@ import { useInfiniteQuery } from '@tanstack/react-query';
 import { useCallback } from 'react';
 
 import { useApi, useRuntime } from './useRuntime';
-import { buildListOptions } from './useScreenQuery';
+import { buildListOptions, useFallbackRefetchInterval } from './useScreenQuery';
 import { applyReadMark } from '../stores/alertCache';
 import { queryKeys } from '../stores/queryKeys';
 
 /** The tab badge needs this query on every screen, and the socket keeps it current. */
 export function useAlerts() {
-  return useInfiniteQuery(buildListOptions(queryKeys.alerts(), useApi().listAlerts));
+  return useInfiniteQuery({
+    ...buildListOptions(queryKeys.alerts(), useApi().listAlerts),
+    refetchInterval: useFallbackRefetchInterval(),
+  });
 }
 
 /** Returns the function that marks one alert, or all without an `id`, as read up to the `updatedAt` that the user saw. */

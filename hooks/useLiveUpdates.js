@@ -2,31 +2,34 @@ import throttle from 'lodash/throttle';
 import { useEffect, useEffectEvent } from 'react';
 
 import { useRuntime } from './useRuntime';
-import { createAlertCatchUp, upsertAlerts } from '../stores/alertCache';
+import { createAlertCatchUp, refetchAlerts, upsertAlerts } from '../stores/alertCache';
 import { invalidateKeys, invalidateProject } from '../stores/queryCache';
 import { queryKeys } from '../stores/queryKeys';
 
 const MIN_SEARCH_REFETCH_INTERVAL_MS = 5000;
 
+/**
+ * A search in progress may predate the change, so another follows it. It is not cancelled,
+ * because on a slow network frequent changes would then let no search finish.
+ */
+async function invalidateSearches(queryClient) {
+  const filters = { queryKey: queryKeys.searches() };
+  await queryClient.refetchQueries({ ...filters, fetchStatus: 'fetching' }, { cancelRefetch: false });
+  await queryClient.invalidateQueries(filters, { cancelRefetch: false });
+}
+
 /** Keeps the socket connected and applies its messages to the cache. `onAlert` receives each unread alert. */
 export function useLiveUpdates(onAlert) {
-  const { api, clockStore, connectionStore, queryClient, services, socket } = useRuntime();
+  const { api, connectionStore, queryClient, services, socket } = useRuntime();
   const announceAlert = useEffectEvent(onAlert);
 
   useEffect(() => {
-    const fetchMissedAlerts = createAlertCatchUp({
-      api,
-      queryClient,
-      getServerTimeMs: clockStore.getState().getServerTimeMs,
-    });
-    const refetchSearches = throttle(
-      () => queryClient.invalidateQueries({ queryKey: queryKeys.searches() }, { cancelRefetch: false }),
-      MIN_SEARCH_REFETCH_INTERVAL_MS,
-    );
+    const fetchMissedAlerts = createAlertCatchUp({ api, queryClient });
+    const refetchSearches = throttle(() => invalidateSearches(queryClient), MIN_SEARCH_REFETCH_INTERVAL_MS);
 
     const handlersByType = {
       ready() {
-        fetchMissedAlerts().catch(() => invalidateKeys(queryClient, queryKeys.alerts()));
+        fetchMissedAlerts().catch(() => refetchAlerts(queryClient));
         queryClient.invalidateQueries({ predicate: ({ queryKey }) => !['alerts', 'device'].includes(queryKey[0]) });
       },
       alert({ alert }) {
@@ -59,5 +62,5 @@ export function useLiveUpdates(onAlert) {
     ];
     socket.connect();
     return () => cleanups.forEach((cleanUp) => cleanUp());
-  }, [api, clockStore, connectionStore, queryClient, services, socket]);
+  }, [api, connectionStore, queryClient, services, socket]);
 }

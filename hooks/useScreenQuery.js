@@ -1,11 +1,23 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useInfiniteQuery, useQuery } from '@tanstack/react-query';
 
+import { useIsLive } from './useRuntime';
 import { flattenPages } from '../api/paging';
+
+const FALLBACK_REFETCH_INTERVAL_MS = 30_000;
+
+/** Returns the `refetchInterval` that replaces the socket while it is down, as on a network that blocks WebSockets. */
+export function useFallbackRefetchInterval() {
+  return useIsLive() ? false : FALLBACK_REFETCH_INTERVAL_MS;
+}
+
+function useScreenOptions(options) {
+  return { refetchInterval: useFallbackRefetchInterval(), ...options, subscribed: useIsFocused() };
+}
 
 /** A query that is live only while its screen is visible, and refetches when the user returns to it. */
 export function useScreenQuery(options) {
-  return useQuery({ ...options, subscribed: useIsFocused() });
+  return useQuery(useScreenOptions(options));
 }
 
 function mergePages({ pages }) {
@@ -25,5 +37,5 @@ export function buildListOptions(queryKey, fetchPage) {
 }
 
 export function useScreenListQuery(options) {
-  return useInfiniteQuery({ ...options, subscribed: useIsFocused() });
+  return useInfiniteQuery(useScreenOptions(options));
 }

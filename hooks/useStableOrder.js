@@ -12,21 +12,34 @@ function applyHeldOrder(items, heldItems) {
 export function useStableOrder(items) {
   const [heldItems, setHeldItems] = useState(null);
   const timerRef = useRef(null);
+  const isDraggingRef = useRef(false);
   useEffect(() => () => clearTimeout(timerRef.current), []);
 
-  function holdOrder() {
+  function holdOrder({ isDragging }) {
+    isDraggingRef.current = isDragging;
     clearTimeout(timerRef.current);
     setHeldItems((currentItems) => currentItems ?? items);
   }
 
   function releaseOrder() {
+    // A scroll view cancels the touch when it takes over, although the finger is still down.
+    if (isDraggingRef.current) return;
     clearTimeout(timerRef.current);
     timerRef.current = setTimeout(() => setHeldItems(null), RELEASE_DELAY_MS);
   }
 
+  function endDrag() {
+    isDraggingRef.current = false;
+    releaseOrder();
+  }
+
   return {
     orderedItems: useMemo(() => (heldItems ? applyHeldOrder(items, heldItems) : items), [items, heldItems]),
-    touchProps: { onTouchStart: holdOrder, onTouchEnd: releaseOrder, onTouchCancel: releaseOrder },
-    scrollProps: { onScrollBeginDrag: holdOrder, onScrollEndDrag: releaseOrder },
+    touchProps: {
+      onTouchStart: () => holdOrder({ isDragging: false }),
+      onTouchEnd: releaseOrder,
+      onTouchCancel: releaseOrder,
+    },
+    scrollProps: { onScrollBeginDrag: () => holdOrder({ isDragging: true }), onScrollEndDrag: endDrag },
   };
 }
