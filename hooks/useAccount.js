@@ -3,7 +3,7 @@ import { useEffect } from 'react';
 
 import { useApi, useRuntime } from './useRuntime';
 import { useScreenQuery } from './useScreenQuery';
-import { invalidateKeys } from '../stores/queryCache';
+import { cacheResponse, invalidateKeys } from '../stores/queryCache';
 import { queryKeys } from '../stores/queryKeys';
 
 /** Returns the requests of the signed-out screens. Each one that succeeds with a password starts a session. */
@@ -25,11 +25,11 @@ export function useAuthRequests() {
 
 /** Keeps the session's user equal to the server's, so that a new role or hospital changes the tabs. */
 export function useProfileSync() {
-  const { api, sessionStore } = useRuntime();
+  const { api, services, sessionStore } = useRuntime();
   const { data: user } = useQuery({ queryKey: queryKeys.profile(), queryFn: api.getProfile });
   useEffect(() => {
-    if (user) sessionStore.getState().updateUser(user);
-  }, [sessionStore, user]);
+    if (user) sessionStore.getState().updateUser(user).catch(services.crashReporter.recordError);
+  }, [services, sessionStore, user]);
 }
 
 export function useSessions() {
@@ -40,7 +40,7 @@ export function useAccountRequests() {
   const { api, queryClient, sessionStore } = useRuntime();
   const { endSession } = sessionStore.getState();
   return {
-    updateProfile: async (patch) => queryClient.setQueryData(queryKeys.profile(), await api.updateProfile(patch)),
+    updateProfile: async (patch) => cacheResponse(queryClient, queryKeys.profile(), await api.updateProfile(patch)),
     async changePassword(values) {
       await api.changePassword(values);
       await invalidateKeys(queryClient, queryKeys.sessions());

@@ -3,7 +3,7 @@ import { useEffect } from 'react';
 
 import { useApi, useRuntime } from './useRuntime';
 import { useScreenQuery } from './useScreenQuery';
-import { invalidateKeys } from '../stores/queryCache';
+import { cacheResponse, invalidateKeys } from '../stores/queryCache';
 import { queryKeys } from '../stores/queryKeys';
 
 /** Asks the socket for updates of the hospitals while the screen is visible. */
@@ -49,9 +49,7 @@ export function usePublishingRequests(hospitalId) {
   const refetchHospital = () => invalidateKeys(queryClient, queryKeys.hospitalData(hospitalId));
 
   async function cacheHospital(hospital) {
-    // A fetch that began earlier would otherwise put the previous counts back.
-    await queryClient.cancelQueries({ queryKey: queryKeys.hospital(hospitalId) });
-    queryClient.setQueryData(queryKeys.hospital(hospitalId), hospital);
+    await cacheResponse(queryClient, queryKeys.hospital(hospitalId), hospital);
     refetchHospital();
     return hospital;
   }

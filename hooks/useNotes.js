@@ -47,7 +47,9 @@ export function useFetchAllNotes() {
 export function useStartNote() {
   const { clockStore, draftStore, services, sessionStore } = useRuntime();
   return useCallback(
-    ({ projectId, hospital, mode }) => {
+    async ({ projectId, hospital, mode }) => {
+      // The editor may have been opened while the dialer was starting.
+      if (draftStore.getState().draft) return;
       const { user } = sessionStore.getState();
       const note = {
         id: services.createId(),
@@ -64,7 +66,7 @@ export function useStartNote() {
         createdAt: new Date(clockStore.getState().getServerTimeMs()).toISOString(),
         editedAt: null,
       };
-      return draftStore.setState({ draft: { mode, note, initialNote: note } });
+      await draftStore.setState({ draft: { mode, note, initialNote: note } });
     },
     [clockStore, draftStore, services, sessionStore],
   );

@@ -4,7 +4,7 @@ import { useQueueEntries } from './useNotes';
 import { useRequestNotificationPermission } from './useNotifications';
 import { useApi, useRuntime } from './useRuntime';
 import { buildListOptions, useScreenListQuery, useScreenQuery } from './useScreenQuery';
-import { invalidateKeys, invalidateProject } from '../stores/queryCache';
+import { cacheResponse, invalidateProject } from '../stores/queryCache';
 import { queryKeys } from '../stores/queryKeys';
 import { mergeQueuedContacts } from '../utils/notes';
 
@@ -35,9 +35,9 @@ export function useProjectRequests() {
   const { api, queryClient } = useRuntime();
   const requestNotificationPermission = useRequestNotificationPermission();
 
-  function cacheProject(project) {
-    queryClient.setQueryData(queryKeys.project(project.id), project);
-    invalidateKeys(queryClient, queryKeys.projectLists());
+  async function cacheProject(project) {
+    await cacheResponse(queryClient, queryKeys.project(project.id), project);
+    invalidateProject(queryClient, project.id);
     return project;
   }
 

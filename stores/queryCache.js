@@ -1,5 +1,6 @@
 import { createAsyncStoragePersister } from '@tanstack/query-async-storage-persister';
 import { QueryClient } from '@tanstack/react-query';
+import mapValues from 'lodash/mapValues';
 
 import { queryKeys } from './queryKeys';
 import { STORAGE_NAMES } from '../constants/storageNames';
@@ -8,7 +9,8 @@ import { MAX_VALUE_LENGTH } from '../utils/storage';
 
 const MAX_CACHE_AGE_MS = 14 * 24 * 60 * 60 * 1000;
 // Searches are large and frequent. Without this limit they would evict projects and notes.
-const MAX_STORED_SEARCH_COUNT = 6;
+const MAX_STORED_SEARCHES_LENGTH = MAX_VALUE_LENGTH / 2;
+const MAX_STORED_PAGE_COUNT = 4;
 const UNSTORED_QUERY_NAMES = ['device', 'profile'];
 
 export function createQueryClient() {
@@ -22,28 +24,38 @@ export function createQueryClient() {
   });
 }
 
-/** Keeps the most recently fetched queries that fit in one storage entry. */
-function serializeWithinLimit(persistedClient) {
-  const serialize = (queries) => JSON.stringify({ ...persistedClient, clientState: { mutations: [], queries } });
-  const queries = [...persistedClient.clientState.queries].sort(
-    (first, second) => second.state.dataUpdatedAt - first.state.dataUpdatedAt,
-  );
-  const excessSearches = queries.filter((query) => query.queryKey[0] === 'search').slice(MAX_STORED_SEARCH_COUNT);
+/** A long list is stored with its first pages only, and a failed refetch is not stored as an error. */
+function toStoredQuery({ state, ...query }) {
+  const data = state.data.pages ? mapValues(state.data, (list) => list.slice(0, MAX_STORED_PAGE_COUNT)) : state.data;
+  return { ...query, state: { ...state, data, status: 'success', error: null, fetchFailureReason: null } };
+}
 
-  const keptQueries = [];
-  let remainingLength = MAX_VALUE_LENGTH - serialize([]).length;
-  for (const query of queries.filter((candidate) => !excessSearches.includes(candidate))) {
-    // A failed refetch must not be restored as an error.
-    const storedQuery = {
-      ...query,
-      state: { ...query.state, status: 'success', error: null, fetchFailureReason: null },
-    };
-    const length = JSON.stringify(storedQuery).length + 1;
+/** Returns the queries whose JSON fits in `maxLength`. Earlier ones have priority. */
+function selectFittingQueries(queries, maxLength) {
+  const fittingQueries = [];
+  let remainingLength = maxLength;
+  for (const query of queries) {
+    const length = JSON.stringify(query).length + 1;
     if (length <= remainingLength) {
-      keptQueries.push(storedQuery);
+      fittingQueries.push(query);
       remainingLength -= length;
     }
   }
+  return fittingQueries;
+}
+
+/** Keeps the most recently fetched queries that fit in one storage entry. */
+function serializeWithinLimit(persistedClient) {
+  const serialize = (queries) => JSON.stringify({ ...persistedClient, clientState: { mutations: [], queries } });
+  const queries = persistedClient.clientState.queries
+    .map(toStoredQuery)
+    .sort((first, second) => second.state.dataUpdatedAt - first.state.dataUpdatedAt);
+  const isSearch = (query) => query.queryKey[0] === 'search';
+  const keptSearches = selectFittingQueries(queries.filter(isSearch), MAX_STORED_SEARCHES_LENGTH);
+  const keptQueries = selectFittingQueries(
+    queries.filter((query) => !isSearch(query) || keptSearches.includes(query)),
+    MAX_VALUE_LENGTH - serialize([]).length,
+  );
   return serialize(keptQueries);
 }
 
@@ -62,6 +74,12 @@ export function createPersistOptions(queryClient, userStorage) {
         state.data !== undefined && !isRefusalError(state.error) && !UNSTORED_QUERY_NAMES.includes(queryKey[0]),
     },
   };
+}
+
+/** Caches the response of a write. It cancels first, because a fetch that began earlier would restore the old data. */
+export async function cacheResponse(queryClient, queryKey, data) {
+  await queryClient.cancelQueries({ queryKey });
+  queryClient.setQueryData(queryKey, data);
 }
 
 /** Changes the loaded pages of a list without changing the time that the offline banner shows. */

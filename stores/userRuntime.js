@@ -35,8 +35,13 @@ export function createUserRuntime(appRuntime) {
 
   const queryClient = createQueryClient();
   const persistOptions = createPersistOptions(queryClient, userStorage);
-  const preferencesStore = createPreferencesStore(userStorage);
-  const draftStore = createDraftStore(userStorage);
+  // Nothing awaits the write of a preference or a draft, and both keep working from memory when it fails.
+  const bestEffortStorage = {
+    ...userStorage,
+    setItem: (name, value) => userStorage.setItem(name, value).catch(services.crashReporter.recordError),
+  };
+  const preferencesStore = createPreferencesStore(bestEffortStorage);
+  const draftStore = createDraftStore(bestEffortStorage);
   const noteQueue = createNoteQueue({
     userStorage,
     api,
