@@ -17,14 +17,15 @@ import { showToast } from '../utils/toast';
 function useNotificationRouting(openAlert) {
   const navigation = useNavigation();
   const { notifications } = useServices();
+  const hasBedsTab = Boolean(useCurrentUser().hospitalId);
   useEffect(
     () =>
       notifications.subscribeToTaps((data) => {
         if (data.type === 'alert') openAlert({ ...data, id: data.alertId });
         if (data.type === 'assignment') navigation.navigate('ProjectDetail', { projectId: data.projectId });
-        if (data.type === 'reminder') navigation.popTo('Tabs', { screen: 'Beds' });
+        if (data.type === 'reminder' && hasBedsTab) navigation.popTo('Tabs', { screen: 'Beds' });
       }),
-    [navigation, notifications, openAlert],
+    [hasBedsTab, navigation, notifications, openAlert],
   );
 }
 
