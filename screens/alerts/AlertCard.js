@@ -71,7 +71,7 @@ function AlertCard({ alert, onOpen, onMarkRead }) {
             </AppText>
             {hasChanged && (
               <Row canWrap style={styles.change}>
-                <AppText variant="caption">{alert.before} →</AppText>
+                <AppText variant="caption">{alert.before}&nbsp;→</AppText>
                 <AppText variant="strongCaption">{alert.after}</AppText>
               </Row>
             )}

@@ -108,7 +108,7 @@ test('acceptance 6: three changes within 5 minutes leave one alert with the late
     await publishForm(managerPhone);
   }
 
-  await expect(ownerPhone.getCard('Unread')).toHaveText([/Open, 3 ICU beds →Diverting, 5 ICU beds/]);
+  await expect(ownerPhone.getCard('Unread')).toHaveText([/Open, 3 ICU beds\s→Diverting, 5 ICU beds/]);
 });
 
 test('acceptance 7: a teammate sees a note only once it is shared', async ({ openPhone }) => {
