@@ -10,6 +10,7 @@ import (
 	"wardline/server/internal/notification"
 	"wardline/server/internal/outbox"
 	"wardline/server/internal/secret"
+	"wardline/server/internal/session"
 
 	"github.com/google/uuid"
 	"gorm.io/gorm"
@@ -26,6 +27,13 @@ func (s *Service) CreateAPIKey(ctx context.Context, actor model.Actor, hospitalI
 	}
 	apiKey := APIKeyPrefix + rand.Text()
 	return apiKey, s.DB.WithContext(ctx).Transaction(func(tx *gorm.DB) error {
+		actor, err := session.LockAccess(tx, actor)
+		if err != nil {
+			return err
+		}
+		if err := actor.RequireBedManager(hospitalID); err != nil {
+			return err
+		}
 		row := model.APIKey{HospitalID: hospitalID, KeyHash: secret.Hash(apiKey), CreatedBy: actor.UserID, CreatedAt: s.Now()}
 		if err := tx.Clauses(clause.OnConflict{UpdateAll: true}).Create(&row).Error; err != nil {
 			return err
@@ -77,7 +85,7 @@ func RevokeAPIKeysOfUser(tx *gorm.DB, user model.User) error {
 }
 
 func (s *Service) SendAPIKeyRevokedMail(ctx context.Context, entry outbox.Entry) error {
-	manager, err := s.findManager(ctx, entry)
+	manager, err := findManager(s.DB.WithContext(ctx), entry)
 	if err != nil {
 		return err
 	}

@@ -49,7 +49,7 @@ func (s *Service) ScheduleReminders(ctx context.Context) error {
 }
 
 func (s *Service) SendReminderPush(ctx context.Context, entry outbox.Entry) error {
-	manager, err := s.findManager(ctx, entry)
+	manager, err := s.findReminderRecipient(ctx, entry)
 	if err != nil {
 		return err
 	}
@@ -62,7 +62,7 @@ func (s *Service) SendReminderPush(ctx context.Context, entry outbox.Entry) erro
 }
 
 func (s *Service) SendReminderMail(ctx context.Context, entry outbox.Entry) error {
-	manager, err := s.findManager(ctx, entry)
+	manager, err := s.findReminderRecipient(ctx, entry)
 	if err != nil {
 		return err
 	}
@@ -91,10 +91,18 @@ type bedManager struct {
 	HospitalName string
 }
 
-// findManager loads the entry's recipient, provided that they still manage the hospital that is its subject.
-func (s *Service) findManager(ctx context.Context, entry outbox.Entry) (bedManager, error) {
-	query := s.DB.WithContext(ctx).Table("users").Select("email, hospitals.name AS hospital_name").
+// findReminderRecipient returns outbox.ErrObsolete once the hospital has renewed every count that was due.
+func (s *Service) findReminderRecipient(ctx context.Context, entry outbox.Entry) (bedManager, error) {
+	query := s.DB.WithContext(ctx).
+		Where("EXISTS (SELECT FROM units WHERE units.hospital_id = ? AND updated_at <= ?)", entry.SubjectID, s.Now().Add(-reminderAge))
+	return findManager(query, entry)
+}
+
+// findManager loads the entry's recipient, provided that they can still publish for the hospital that is its subject.
+func findManager(db *gorm.DB, entry outbox.Entry) (bedManager, error) {
+	query := db.Table("users").Select("email, hospitals.name AS hospital_name").
 		Joins("JOIN hospitals ON hospitals.id = users.hospital_id").
+		Joins("JOIN teams ON teams.id = users.team_id AND teams.suspended_at IS NULL").
 		Where("users.id = ? AND hospitals.id = ?", entry.RecipientID, entry.SubjectID)
 	return database.FindOne[bedManager](query, outbox.ErrObsolete)
 }

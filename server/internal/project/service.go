@@ -9,6 +9,7 @@ import (
 	"wardline/server/internal/hospital"
 	"wardline/server/internal/model"
 	"wardline/server/internal/notification"
+	"wardline/server/internal/session"
 
 	"github.com/google/uuid"
 	"gorm.io/gorm"
@@ -78,7 +79,7 @@ func (s *Service) Create(ctx context.Context, actor model.Actor, input CreateInp
 	if err := setOrigin(db, &project, input.Origin); err != nil {
 		return Detail{}, err
 	}
-	err = db.Transaction(func(tx *gorm.DB) error {
+	err = s.runAsMember(ctx, actor, func(tx *gorm.DB) error {
 		if err := tx.Clauses(clause.OnConflict{DoNothing: true}).Create(&project).Error; err != nil {
 			return err
 		}
@@ -152,11 +153,21 @@ func (s *Service) RecordSearch(ctx context.Context, actor model.Actor, projectID
 	return s.Get(ctx, actor, projectID)
 }
 
+// runAsMember runs write in a transaction during which the actor's team can neither lose a member nor be suspended.
+func (s *Service) runAsMember(ctx context.Context, actor model.Actor, write func(tx *gorm.DB) error) error {
+	return s.DB.WithContext(ctx).Transaction(func(tx *gorm.DB) error {
+		if _, err := session.LockAccess(tx, actor); err != nil {
+			return err
+		}
+		return write(tx)
+	})
+}
+
 // withLockedProject runs write in a transaction that holds the row lock of one of the actor's team's projects.
 func (s *Service) withLockedProject(
 	ctx context.Context, actor model.Actor, projectID uuid.UUID, write func(tx *gorm.DB, project *model.Project) error,
 ) error {
-	return s.DB.WithContext(ctx).Transaction(func(tx *gorm.DB) error {
+	return s.runAsMember(ctx, actor, func(tx *gorm.DB) error {
 		project, err := findProject(database.LockRows(tx), actor, projectID)
 		if err != nil {
 			return err

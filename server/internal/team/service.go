@@ -10,12 +10,11 @@ import (
 	"wardline/server/internal/model"
 	"wardline/server/internal/notification"
 	"wardline/server/internal/ratelimit"
+	"wardline/server/internal/session"
 
 	"github.com/google/uuid"
 	"gorm.io/gorm"
 )
-
-var errNoLongerMember = model.NewError(model.CodeTeamRequired, "the user was removed from the team during the request")
 
 type Service struct {
 	DB      *gorm.DB
@@ -49,7 +48,7 @@ func loadDetail(db *gorm.DB, teamID, readerID uuid.UUID) (detail Detail, err err
 	}
 	readerIndex := slices.IndexFunc(detail.Members, func(member model.User) bool { return member.ID == readerID })
 	if readerIndex < 0 {
-		return Detail{}, errNoLongerMember
+		return Detail{}, session.ErrNoLongerMember
 	}
 	if !isAdmin(detail.Members[readerIndex]) {
 		detail.Team.InviteCode = ""
@@ -97,7 +96,7 @@ func (s *Service) runAsMember(ctx context.Context, actor model.Actor, write func
 			return err
 		}
 		// The actor may have been removed while this request waited for the lock.
-		if _, err := database.FindOne[model.User](filterMember(tx, teamID, actor.UserID), errNoLongerMember); err != nil {
+		if _, err := database.FindOne[model.User](filterMember(tx, teamID, actor.UserID), session.ErrNoLongerMember); err != nil {
 			return err
 		}
 		return write(tx, teamID)

@@ -65,3 +65,31 @@ func TestReminderMailIsOptional(t *testing.T) {
 	assert.Len(t, scenario.listPushRecipients(), 1)
 	assert.Empty(t, scenario.server.SMTP.ListMailsTo(scenario.manager.Email))
 }
+
+func TestSuspendedTeamGetsNoReminder(t *testing.T) {
+	scenario := newReminderScenario(t, 0)
+	require.NoError(t, scenario.server.App.Services.Teams.Suspend(t.Context(), getOwnTeam(scenario.manager).ID))
+	scenario.server.Clock.Advance(210 * time.Minute)
+
+	scenario.server.RunScheduledTasks()
+
+	assert.Empty(t, scenario.listPushRecipients())
+	assert.Empty(t, scenario.server.SMTP.ListMailsTo(scenario.manager.Email))
+}
+
+func TestDelayedReminderIsDroppedOnceCountsAreConfirmed(t *testing.T) {
+	scenario := newReminderScenario(t, 0)
+	db := scenario.server.DB
+	// New entries are not due until the UPDATE below, as during a Redis outage.
+	require.NoError(t, db.Exec("ALTER TABLE outbox_entries ALTER next_attempt_at SET DEFAULT 'infinity'").Error)
+	scenario.server.Clock.Advance(210 * time.Minute)
+	scenario.server.RunScheduledTasks()
+	require.Equal(t, 2, scenario.server.CountRows("outbox_entries", "kind LIKE '%:reminder' AND completed_at IS NULL"))
+	scenario.publishOpenBeds(3)
+	scenario.manager.PublishStatus(scenario.hospital.ID, buildUnitUpdate("medSurg", 10, 5))
+
+	require.NoError(t, db.Exec("UPDATE outbox_entries SET next_attempt_at = '-infinity'").Error)
+
+	assert.Empty(t, scenario.listPushRecipients())
+	assert.Empty(t, scenario.server.SMTP.ListMailsTo(scenario.manager.Email))
+}
