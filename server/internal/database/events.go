@@ -28,6 +28,8 @@ const (
 	EventProjectUpdated EventKind = "projectUpdated"
 	// EventTeamUpdated names a team whose members, roles or hospitals changed.
 	EventTeamUpdated EventKind = "teamUpdated"
+	// EventTeamSuspended names a team that the operator suspended.
+	EventTeamSuspended EventKind = "teamSuspended"
 	// EventAccessChanged names a user who lost a session or joined a team.
 	EventAccessChanged EventKind = "accessChanged"
 )

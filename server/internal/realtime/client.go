@@ -35,6 +35,7 @@ type client struct {
 
 	// The registry's mutex guards these fields.
 	teamID           uuid.UUID
+	isTeamSuspended  bool
 	sessionExpiresAt time.Time
 	hospitalIDs      []uuid.UUID
 

@@ -53,6 +53,7 @@ func (h *Hub) ServeHTTP(writer http.ResponseWriter, request *http.Request) {
 		userID:           actor.UserID,
 		sessionID:        actor.SessionID,
 		teamID:           model.GetOrDefault(actor.TeamID, uuid.Nil),
+		isTeamSuspended:  actor.IsTeamSuspended,
 		sessionExpiresAt: actor.SessionExpiresAt,
 	}
 	if !h.registry.add(target) {

@@ -126,6 +126,10 @@ func (h *Hub) forwardEvent(ctx context.Context, event database.Event) error {
 		h.registry.sendToTeam(event.TeamID, encodeFrame(serverMessage{Type: "projectUpdated", ProjectID: event.SubjectID}))
 	case database.EventTeamUpdated:
 		h.registry.sendToTeam(event.SubjectID, teamUpdatedFrame)
+	case database.EventTeamSuspended:
+		for _, target := range h.registry.listTeamClients(event.SubjectID) {
+			h.refreshAccess(ctx, target)
+		}
 	case database.EventAccessChanged:
 		for _, target := range h.registry.listUserClients(event.SubjectID) {
 			h.refreshAccess(ctx, target)

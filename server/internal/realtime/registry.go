@@ -130,6 +130,7 @@ func (r *registry) setAccess(target *client, actor model.Actor) {
 	if r.clients[target] {
 		r.byTeam.remove(target.teamID, target)
 		target.teamID, target.sessionExpiresAt = model.GetOrDefault(actor.TeamID, uuid.Nil), actor.SessionExpiresAt
+		target.isTeamSuspended = actor.IsTeamSuspended
 		r.byTeam.add(target.teamID, target)
 	}
 }
@@ -146,7 +147,9 @@ func (r *registry) sendToSubscribers(hospitalID uuid.UUID, message frame) {
 	r.mutex.RLock()
 	defer r.mutex.RUnlock()
 	for target := range r.byHospital[hospitalID] {
-		target.send(message)
+		if !target.isTeamSuspended {
+			target.send(message)
+		}
 	}
 }
 
@@ -154,6 +157,12 @@ func (r *registry) listUserClients(userID uuid.UUID) []*client {
 	r.mutex.RLock()
 	defer r.mutex.RUnlock()
 	return slices.Clone(r.byUser[userID])
+}
+
+func (r *registry) listTeamClients(teamID uuid.UUID) []*client {
+	r.mutex.RLock()
+	defer r.mutex.RUnlock()
+	return slices.Clone(r.byTeam[teamID])
 }
 
 // listMemberClients returns the user's clients, provided that the user still belongs to the team.

@@ -4,6 +4,7 @@ import (
 	"context"
 
 	"wardline/server/internal/audit"
+	"wardline/server/internal/database"
 	"wardline/server/internal/hospital"
 	"wardline/server/internal/model"
 	"wardline/server/internal/project"
@@ -44,6 +45,9 @@ func (s *Service) Suspend(ctx context.Context, teamID uuid.UUID) error {
 			return err
 		}
 		if err := project.DeleteTeamWatches(tx, teamID); err != nil {
+			return err
+		}
+		if err := database.Notify(tx, database.Event{Kind: database.EventTeamSuspended, SubjectID: teamID}); err != nil {
 			return err
 		}
 		return audit.RecordWithoutActor(tx, &teamID, audit.TeamSuspended, teamID)

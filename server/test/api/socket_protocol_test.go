@@ -90,6 +90,22 @@ func TestSocketSubscriptionReplacesThePreviousOne(t *testing.T) {
 	assert.Empty(t, drainSocket(viewer, socket))
 }
 
+func TestSocketOfSuspendedTeamReceivesNoHospitalUpdate(t *testing.T) {
+	scenario := newAlertScenario(t)
+	viewer := scenario.server.CreateAdmin()
+	teams, teamID := scenario.server.App.Services.Teams, getOwnTeam(viewer).ID
+	socket := openDrainedSocket(viewer)
+	subscribeSocket(viewer, socket, scenario.hospital.ID)
+	require.NoError(t, teams.Suspend(t.Context(), teamID))
+	socket.ReceiveMessage("teamUpdated")
+
+	scenario.publishOpenBeds(0)
+
+	// A suspended team cannot create a project, so a repeated suspension sends the end marker.
+	require.NoError(t, teams.Suspend(t.Context(), teamID))
+	assert.Equal(t, []harness.SocketMessage{{Type: "teamUpdated"}}, socket.ReceiveUntil("teamUpdated"))
+}
+
 func TestSocketClosesOnInvalidMessage(t *testing.T) {
 	cases := map[string]struct {
 		message      JSON
