@@ -28,6 +28,8 @@ function renderSwipeHint() {
 
 function AlertCard({ alert, onOpen, onMarkRead }) {
   const swipeableRef = useRef(null);
+  // The card moves with the finger, so a swipe also ends as a press on it.
+  const isSwipingRef = useRef(false);
   const time = formatTimeOfDay(alert.updatedAt);
   const hasChanged = alert.before !== alert.after;
 
@@ -41,7 +43,9 @@ function AlertCard({ alert, onOpen, onMarkRead }) {
       ref={swipeableRef}
       enabled={!alert.read}
       renderRightActions={renderSwipeHint}
+      onSwipeableOpenStartDrag={() => (isSwipingRef.current = true)}
       onSwipeableOpen={handleSwipe}
+      onSwipeableClose={() => (isSwipingRef.current = false)}
     >
       <Card
         aria-label={joinPhrases(
@@ -54,7 +58,8 @@ function AlertCard({ alert, onOpen, onMarkRead }) {
         )}
         accessibilityActions={alert.read ? undefined : MARK_READ_ACTIONS}
         onAccessibilityAction={() => onMarkRead(alert)}
-        onPress={() => onOpen(alert)}
+        onPressIn={() => (isSwipingRef.current = false)}
+        onPress={() => !isSwipingRef.current && onOpen(alert)}
       >
         <Row gap="md" isTopAligned>
           <IconTile {...getAlertAppearance(alert)} />
