@@ -1,27 +1,16 @@
-import { useState } from 'react';
 import { RefreshControl } from 'react-native';
 
+import { useAction } from './useAction';
 import { colors } from '../constants/theme';
-import { showErrorToast } from '../utils/toast';
 
-/**
- * Returns a RefreshControl that spins only for a pull, not for a background refetch.
- * It cannot use useAction, because the recovery screen scrolls outside of any QueryClientProvider.
- */
+/** Returns a RefreshControl that spins only for a pull, not for a background refetch. */
 export function useRefreshControl(onRefresh) {
-  const [isRefreshing, setIsRefreshing] = useState(false);
-
-  async function handleRefresh() {
-    setIsRefreshing(true);
-    await onRefresh().catch(showErrorToast);
-    setIsRefreshing(false);
-  }
-
+  const refresh = useAction(onRefresh);
   return (
     onRefresh && (
       <RefreshControl
-        refreshing={isRefreshing}
-        onRefresh={handleRefresh}
+        refreshing={refresh.isPending}
+        onRefresh={refresh.run}
         colors={[colors.primary]}
         tintColor={colors.primary}
       />
