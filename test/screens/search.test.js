@@ -57,7 +57,7 @@ describe('a hospital card', () => {
   it('has no estimate under "Not confirmed" when the hospital is unconfirmed', async () => {
     await renderSearch([buildMatch({ ...NOT_REPORTING, isUnconfirmed: true, probability: null })]);
 
-    const card = await findButton(/^Lakeside Medical.*General hospital · No estimate/);
+    const card = await findButton(/^Lakeside Medical.*General hospital, No estimate/);
 
     expect(card).not.toHaveTextContent(/%/);
     expect(screen.getByRole('heading', { name: 'Not confirmed – call to ask' })).toBeOnTheScreen();
@@ -143,10 +143,12 @@ describe('live updates', () => {
     await app.waitUntilIdle();
     const getRefreshControl = () => screen.UNSAFE_getAllByType(RefreshControl).at(-1);
     match.openBeds = 1;
-
+    const heldResponse = app.server.holdNextResponse('searchHospitals');
     fireEvent(getRefreshControl(), 'refresh');
+    await waitFor(() => expect(getRefreshControl().props.refreshing).toBe(true));
 
-    expect(getRefreshControl().props.refreshing).toBe(true);
+    (await heldResponse).send();
+
     await findButton(/^Lakeside Medical.*1 ICU bed open/);
     await waitFor(() => expect(getRefreshControl().props.refreshing).toBe(false));
   });

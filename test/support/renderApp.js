@@ -9,9 +9,12 @@ import './backButton';
 import { startFakeApiServer } from './fakeApiServer';
 import { createFakePhone } from './fakePhone';
 import { buildUser } from './fixtures';
+import { advanceClock } from './userActions';
 import App from '../../App';
 import { createSessionStore } from '../../stores/sessionStore';
 import { createStorage } from '../../utils/storage';
+
+const CACHE_WRITE_THROTTLE_MS = 1000;
 
 // The fake clock runs by itself, one step per turn of the event loop, so a loaded machine slows the app's timers too.
 const FAKE_CLOCK = {
@@ -107,7 +110,11 @@ export async function installApp({ user = buildUser(), isSignedIn = true, ...fix
     },
     /** Resolves to the decrypted value of one of the user's STORAGE_NAMES. */
     readStoredValue,
-    waitUntilStored: (name, text) => waitFor(async () => expect(await readStoredValue(name)).toContain(text)),
+    async waitUntilStored(name, text) {
+      await waitUntilIdle();
+      await advanceClock(CACHE_WRITE_THROTTLE_MS);
+      await waitFor(async () => expect(await readStoredValue(name)).toContain(text));
+    },
   };
 }
 
