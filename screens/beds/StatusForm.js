@@ -53,6 +53,7 @@ function DiversionCard({ hospital, values, errors, onChange }) {
 }
 
 function describePublishError(error) {
+  if (error.mayBePublished) return `This may not have been published. ${getErrorMessage(error)}`;
   return `Not published. ${error.fields?.transferPhone ? 'Enter the complete transfer-center number.' : getErrorMessage(error)}`;
 }
 

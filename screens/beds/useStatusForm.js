@@ -5,7 +5,7 @@ import { BED_TYPE_LABELS } from '../../constants/hospitals';
 import { useFormAction } from '../../hooks/useAction';
 import { usePublishingRequests } from '../../hooks/useHospitals';
 import { useShowOverlay } from '../../hooks/useOverlay';
-import { useNowMs, useServices } from '../../hooks/useRuntime';
+import { useIsOnline, useNowMs, useServices } from '../../hooks/useRuntime';
 import { isUnreachableError } from '../../utils/errors';
 import {
   applyChanges,
@@ -48,6 +48,7 @@ function buildConflictQuestion(conflicts) {
 export function useStatusForm(hospital) {
   const showOverlay = useShowOverlay();
   const nowMs = useNowMs();
+  const isOnline = useIsOnline();
   const { haptics } = useServices();
   const { publishStatus, reloadHospital } = usePublishingRequests(hospital.id);
   const [edits, setEdits] = useState({});
@@ -58,7 +59,10 @@ export function useStatusForm(hospital) {
     try {
       await publishStatus(input);
     } catch (error) {
-      if (!isUnreachableError(error) || !isStatusPublished(await reloadHospital(), input)) throw error;
+      if (!isUnreachableError(error)) throw error;
+      const reloadedHospital = await reloadHospital().catch(() => null);
+      if (!reloadedHospital) throw Object.assign(error, { mayBePublished: isOnline || error.code !== 'offline' });
+      if (!isStatusPublished(reloadedHospital, input)) throw error;
     }
   }
 

@@ -95,6 +95,17 @@ describe('a publish without an answer', () => {
     expect(screen.getByLabelText('ICU open beds')).toHaveDisplayValue('0');
   });
 
+  it('does not claim a failure when the status cannot be reloaded', async () => {
+    const app = await renderBeds();
+    const heldResponse = app.server.holdNextResponse('publishStatus');
+    await publishIcuCount('0');
+    await heldResponse;
+
+    app.setOnline(false);
+
+    expect(await screen.findByText(/^This may not have been published/)).toBeOnTheScreen();
+  });
+
   it('is not sent when the connection returns', async () => {
     const app = await renderBeds();
     app.setOnline(false);

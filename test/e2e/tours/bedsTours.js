@@ -48,6 +48,9 @@ async function visitFirstPublish(openPhone) {
   await phone.inspectState('beds-first-publish', /public directory/);
   await phone.fillField('ICU open beds', '2');
   await phone.setAirplaneMode(true);
+  await phone.openTab('Demand');
+  await phone.inspectState('beds-demand-offline', 'No connection');
+  await phone.openTab('Status');
   await phone.tapButton('Publish');
   await phone.inspectState('beds-publish-failed', /^Not published/);
 }
