@@ -2,7 +2,7 @@ import { useIsFocused } from '@react-navigation/native';
 import { useEffect } from 'react';
 
 import { useApi, useRuntime } from './useRuntime';
-import { useScreenQuery } from './useScreenQuery';
+import { POLL_INTERVAL_MS, useScreenQuery } from './useScreenQuery';
 import { cacheResponse, invalidateKeys } from '../stores/queryCache';
 import { queryKeys } from '../stores/queryKeys';
 
@@ -20,6 +20,7 @@ export function useHospital(hospitalId, need) {
   return useScreenQuery({
     queryKey: queryKeys.hospital(hospitalId, need),
     queryFn: () => api.getHospital(hospitalId, { bedType: need?.bedType, specialty: need?.specialty }),
+    refetchInterval: POLL_INTERVAL_MS,
   });
 }
 
@@ -31,15 +32,12 @@ export function useBedHistory(hospitalId, bedType) {
   });
 }
 
-// Another team's watch sends no socket event, so demand is polled.
-const DEMAND_REFETCH_INTERVAL_MS = 30_000;
-
 export function useDemand(hospitalId, bedType) {
   const api = useApi();
   return useScreenQuery({
     queryKey: queryKeys.demand(hospitalId, bedType),
     queryFn: () => api.getDemand(hospitalId, bedType),
-    refetchInterval: DEMAND_REFETCH_INTERVAL_MS,
+    refetchInterval: POLL_INTERVAL_MS,
   });
 }
 

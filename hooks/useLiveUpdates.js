@@ -27,6 +27,11 @@ export function useLiveUpdates(onAlert) {
     const fetchMissedAlerts = createAlertCatchUp({ api, queryClient });
     const refetchSearches = throttle(() => invalidateSearches(queryClient), MIN_SEARCH_REFETCH_INTERVAL_MS);
 
+    function refetchHospital(hospitalId) {
+      invalidateKeys(queryClient, queryKeys.hospitalData(hospitalId), queryKeys.projectDetails());
+      refetchSearches();
+    }
+
     const handlersByType = {
       ready() {
         fetchMissedAlerts().catch(() => refetchAlerts(queryClient));
@@ -35,11 +40,10 @@ export function useLiveUpdates(onAlert) {
       alert({ alert }) {
         upsertAlerts(queryClient, [alert]);
         if (!alert.read) announceAlert(alert);
+        // No hospitalUpdated follows when the publish fell between a screen's fetch and its subscription.
+        refetchHospital(alert.hospitalId);
       },
-      hospitalUpdated({ hospitalId }) {
-        invalidateKeys(queryClient, queryKeys.hospitalData(hospitalId), queryKeys.projectDetails());
-        refetchSearches();
-      },
+      hospitalUpdated: ({ hospitalId }) => refetchHospital(hospitalId),
       projectUpdated: ({ projectId }) => invalidateProject(queryClient, projectId),
       teamUpdated: () =>
         invalidateKeys(

@@ -3,7 +3,7 @@ import { useEffect, useMemo } from 'react';
 import { useQueueEntries } from './useNotes';
 import { useRequestNotificationPermission } from './useNotifications';
 import { useApi, useRuntime } from './useRuntime';
-import { buildListOptions, useScreenListQuery, useScreenQuery } from './useScreenQuery';
+import { buildListOptions, POLL_INTERVAL_MS, useScreenListQuery, useScreenQuery } from './useScreenQuery';
 import { cacheResponse, invalidateProject } from '../stores/queryCache';
 import { queryKeys } from '../stores/queryKeys';
 import { mergeQueuedContacts } from '../utils/notes';
@@ -22,6 +22,7 @@ export function useProject(projectId) {
     queryKey: queryKeys.project(projectId),
     queryFn: () => api.getProject(projectId),
     enabled: Boolean(projectId),
+    refetchInterval: POLL_INTERVAL_MS,
   });
   const queueEntries = useQueueEntries(projectId);
   const project = useMemo(

@@ -4,11 +4,13 @@ import { useInfiniteQuery, useQuery } from '@tanstack/react-query';
 import { useIsLive } from './useRuntime';
 import { flattenPages } from '../api/paging';
 
-const FALLBACK_REFETCH_INTERVAL_MS = 30_000;
+// Bed counts and probabilities are always polled, because some changes send no event: a private outcome,
+// another team's watch, or a publish just before a subscription.
+export const POLL_INTERVAL_MS = 30_000;
 
 /** Returns the `refetchInterval` that replaces the socket while it is down, as on a network that blocks WebSockets. */
 export function useFallbackRefetchInterval() {
-  return useIsLive() ? false : FALLBACK_REFETCH_INTERVAL_MS;
+  return useIsLive() ? false : POLL_INTERVAL_MS;
 }
 
 function useScreenOptions(options) {

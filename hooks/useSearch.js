@@ -2,13 +2,12 @@ import { useEffect, useState } from 'react';
 
 import { useHospitalSubscription } from './useHospitals';
 import { useIsOnline, useNowMs, useRuntime } from './useRuntime';
-import { buildListOptions, useScreenListQuery } from './useScreenQuery';
+import { buildListOptions, POLL_INTERVAL_MS, useScreenListQuery } from './useScreenQuery';
 import { flattenPages } from '../api/paging';
 import { queryKeys } from '../stores/queryKeys';
 import { isUnreachableError } from '../utils/errors';
 import { buildSearchParams, getInitialFilters, getProjectOrigin, searchCachedResults } from '../utils/search';
 
-const REFETCH_INTERVAL_MS = 30_000;
 const MAX_SUBSCRIBED_RESULT_COUNT = 150;
 
 /** The parameters are part of the key, so a late response can never replace the results of newer filters. */
@@ -52,7 +51,7 @@ export function useHospitalSearch(origin, filters) {
   const nowMs = useNowMs();
   const isOnline = useIsOnline();
   const params = buildSearchParams(origin, filters);
-  const query = useScreenListQuery({ ...buildSearchOptions(api, params), refetchInterval: REFETCH_INTERVAL_MS });
+  const query = useScreenListQuery({ ...buildSearchOptions(api, params), refetchInterval: POLL_INTERVAL_MS });
   useHospitalSubscription(query.data?.items.slice(0, MAX_SUBSCRIBED_RESULT_COUNT).map((match) => match.id) ?? []);
 
   const isUnanswered = !query.data && (!isOnline || isUnreachableError(query.error));
@@ -69,6 +68,6 @@ export function usePrefetchProjectSearch(project) {
       getProjectOrigin(project),
       getInitialFilters(project, preferencesStore.getState()),
     );
-    queryClient.prefetchInfiniteQuery({ ...buildSearchOptions(api, params), staleTime: REFETCH_INTERVAL_MS });
+    queryClient.prefetchInfiniteQuery({ ...buildSearchOptions(api, params), staleTime: POLL_INTERVAL_MS });
   }, [api, preferencesStore, project, queryClient]);
 }

@@ -15,18 +15,15 @@ export function createUserRuntime(appRuntime) {
   const { token, user } = sessionStore.getState();
   const isCurrentSession = () => sessionStore.getState().token === token;
 
-  const api = appRuntime.createSessionApi({
-    getToken: () => token,
-    onUnauthorized: () => isCurrentSession() && sessionStore.getState().endSession(ERROR_MESSAGES.unauthenticated),
-  });
+  const onUnauthorized = () => isCurrentSession() && sessionStore.getState().endSession(ERROR_MESSAGES.unauthenticated);
+  const api = appRuntime.createSessionApi({ getToken: () => token, onUnauthorized });
 
   const socket = createSocket({
     WebSocket: services.WebSocket,
     baseUrl: services.apiUrl,
     token,
     onLiveChange: (isLive) => connectionStore.setState({ isLive }),
-    // Code 4401 also follows an "auth" message that a slow network delayed, so only the API's 401 ends the session.
-    onUnauthorized: () => Promise.allSettled([api.getProfile()]),
+    onUnauthorized,
   });
 
   // A late write of an ended session would restore its cleared cache, or overwrite the next session's queue.

@@ -1,6 +1,14 @@
 import { screen, waitFor } from '@testing-library/react-native';
 
-import { buildAlert, buildHospital, buildProject, getTimestamp, HOUR_MS, MINUTE_MS } from '../support/fixtures';
+import {
+  buildAlert,
+  buildHospital,
+  buildMatch,
+  buildProject,
+  getTimestamp,
+  HOUR_MS,
+  MINUTE_MS,
+} from '../support/fixtures';
 import { installApp, renderApp } from '../support/renderApp';
 import {
   advanceClock,
@@ -8,6 +16,7 @@ import {
   findHeading,
   findTab,
   listButtonNames,
+  openProject,
   openTab,
   pressButton,
   queryButton,
@@ -57,6 +66,19 @@ describe('a new alert', () => {
     await pressButton(/^Now diverting/);
 
     expect(await findHeading('Lakeside Medical')).toBeOnTheScreen();
+  });
+
+  it('refreshes the open call list without a hospitalUpdated message', async () => {
+    const match = buildMatch({ openBeds: 3 });
+    const project = buildProject({ watchedHospitals: [match] });
+    const app = await renderApp({ projects: [project] });
+    await openProject(project);
+    await app.waitUntilIdle();
+    app.server.data.projects = [{ ...project, watchedHospitals: [{ ...match, openBeds: 0 }] }];
+
+    raiseAlert(app.server, buildAlert({ projectId: project.id, hospitalId: match.id }));
+
+    expect(await screen.findByText(/^0 open/)).toBeOnTheScreen();
   });
 
   it('replaces the row into which it was merged', async () => {
