@@ -2,12 +2,14 @@ import { ScrollView, StyleSheet, View } from 'react-native';
 
 import Backdrop from './Backdrop';
 import { colors, radii, shadows, spacing } from '../../constants/theme';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import AppText from '../basic/AppText';
 import Button from '../basic/Button';
 import ButtonRow from '../basic/ButtonRow';
 
 /** Closes with true on confirm, false on the other button, and undefined when dismissed. */
 export default function Dialog({ title, message, confirmLabel, cancelLabel = 'Cancel', isDestructive, onClose }) {
+  useAnnouncement(title);
   return (
     <View style={styles.container}>
       <Backdrop onDismiss={onClose} />

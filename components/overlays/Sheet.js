@@ -8,6 +8,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Backdrop from './Backdrop';
 import SheetContent from './SheetContent';
 import { colors, fontScaleLimits, radii, spacing } from '../../constants/theme';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import AppText from '../basic/AppText';
 import IconButton from '../basic/IconButton';
 import Column from '../layout/Column';
@@ -36,6 +37,7 @@ function useSheetMotion(onDismiss) {
 export default function Sheet({ title, subtitle, isFullHeight, footer, onDismiss, children }) {
   const insets = useSafeAreaInsets();
   const { dragGesture, motionStyle } = useSheetMotion(onDismiss);
+  useAnnouncement(title);
   return (
     <KeyboardAvoidingView
       behavior="padding"
