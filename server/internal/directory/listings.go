@@ -48,7 +48,13 @@ func lockListings(tx *gorm.DB, listings []*listing) error {
 		sourceIDs[index] = listing.hospital.SourceID
 	}
 	var lockedIDs []string
-	return database.LockRows(tx).Table("hospitals").Where("source_id = ANY (?::text[])", sourceIDs).Order("id").Pluck("id", &lockedIDs).Error
+	err := database.LockRows(tx).Table("hospitals").Where("source_id = ANY (?::text[])", sourceIDs).Order("id").Pluck("id", &lockedIDs).Error
+	if err != nil {
+		return err
+	}
+	// Outcome writes lock these rows in primary key order. The import's writes would lock them in the file's order.
+	return tx.Exec("SELECT FROM search_entries WHERE hospital_id = ANY (?::uuid[]) ORDER BY hospital_id, bed_type FOR NO KEY UPDATE",
+		pq.StringArray(lockedIDs)).Error
 }
 
 // writeListings executes no statement for an empty list, because even one that affects no row renews the directory's ETag.

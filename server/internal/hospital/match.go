@@ -21,22 +21,17 @@ type Match struct {
 // IsUnconfirmed reports that the hospital is not reporting and its directory entry does not list the need.
 func (m *Match) IsUnconfirmed() bool { return m.Probability == nil }
 
-// fromCapacitySQL takes the bed type twice.
-const fromCapacitySQL = `
-	FROM hospitals
-	LEFT JOIN units ON units.hospital_id = hospitals.id AND units.bed_type = ?
-	LEFT JOIN outcome_counts ON outcome_counts.hospital_id = hospitals.id AND outcome_counts.bed_type = ?`
-
 const selectMatchesSQL = `
-	SELECT hospitals.id, name, type, city, state, lat, lng, main_phone, transfer_phone, specialties, is_delisted,
+	SELECT hospital_id, name, type, city, state, lat, lng, main_phone, transfer_phone, specialties, is_delisted,
 	       diversion, diversion_reason, status_updated_at,
-	       units.id IS NOT NULL, open_beds, units.updated_at, coalesce(accepted_count, 0), coalesce(declined_count, 0)
-	` + fromCapacitySQL + " WHERE "
+	       has_unit, open_beds, beds_updated_at, accepted_count, declined_count
+	FROM search_entries
+	WHERE bed_type = ? AND `
 
 // findMatches assesses the hospitals that meet the SQL condition.
 // It scans rows directly, because reflection would dominate the cost of a wide search.
 func (s *Service) findMatches(ctx context.Context, origin geo.Point, need Need, condition string, args ...any) ([]*Match, error) {
-	args = append([]any{need.BedType, need.BedType}, args...)
+	args = append([]any{need.BedType}, args...)
 	rows, err := s.DB.WithContext(ctx).Raw(selectMatchesSQL+condition, args...).Rows()
 	if err != nil {
 		return nil, err
@@ -48,9 +43,9 @@ func (s *Service) findMatches(ctx context.Context, origin geo.Point, need Need, 
 	for rows.Next() {
 		match := &Match{}
 		hospital := &match.Hospital
-		err := rows.Scan(&hospital.ID, &hospital.Name, &hospital.Type, &hospital.City, &hospital.State,
+		err := rows.Scan(&hospital.ID, &hospital.Name, (*string)(&hospital.Type), &hospital.City, &hospital.State,
 			&hospital.Lat, &hospital.Lng, &hospital.MainPhone, &hospital.TransferPhone, &hospital.Specialties,
-			&hospital.IsDelisted, &hospital.Diversion, &hospital.DiversionReason, &hospital.StatusUpdatedAt,
+			&hospital.IsDelisted, (*string)(&hospital.Diversion), &hospital.DiversionReason, &hospital.StatusUpdatedAt,
 			&match.HasUnit, &match.OpenBeds, &match.BedsUpdatedAt, &match.AcceptedCount, &match.DeclinedCount)
 		if err != nil {
 			return nil, err
@@ -67,7 +62,7 @@ func (s *Service) ListWatched(ctx context.Context, project model.Project) ([]*Ma
 	origin := geo.Point{Lat: project.OriginLat, Lng: project.OriginLng}
 	need := Need{BedType: project.BedType, Specialty: &project.Specialty}
 	matches, err := s.findMatches(ctx, origin, need,
-		"hospitals.id IN (SELECT hospital_id FROM watches WHERE project_id = ?)", project.ID)
+		"hospital_id IN (SELECT hospital_id FROM watches WHERE project_id = ?)", project.ID)
 	sortMatches(matches, need, model.SortProbability)
 	return matches, err
 }

@@ -53,8 +53,7 @@ func (s *Service) Search(ctx context.Context, actor model.Actor, input SearchInp
 
 // buildSearchCondition drops a hospital for lacking the bed type or specialty only when it is reporting.
 func buildSearchCondition(input SearchInput, box geo.Box) (condition string, args []any) {
-	condition = `lat BETWEEN ? AND ? AND lng BETWEEN ? AND ? AND NOT is_delisted
-		AND (status_updated_at IS NULL OR units.id IS NOT NULL)`
+	condition = "is_searchable AND lat BETWEEN ? AND ? AND lng BETWEEN ? AND ?"
 	args = []any{box.South, box.North, box.West, box.East}
 	if input.Specialty != nil {
 		condition += " AND (status_updated_at IS NULL OR ? = ANY (specialties))"

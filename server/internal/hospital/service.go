@@ -86,9 +86,8 @@ func listUnits(db *gorm.DB, hospitalID uuid.UUID) ([]model.Unit, error) {
 
 func loadCapacity(db *gorm.DB, hospitalID uuid.UUID, bedType model.BedType) (Capacity, error) {
 	var capacity Capacity
-	err := db.Raw(`
-		SELECT units.id IS NOT NULL AS has_unit, open_beds, updated_at AS beds_updated_at, accepted_count, declined_count
-		`+fromCapacitySQL+" WHERE hospitals.id = ?", bedType, bedType, hospitalID).Scan(&capacity).Error
+	err := db.Table("search_entries").Select("has_unit, open_beds, beds_updated_at, accepted_count, declined_count").
+		Where("hospital_id = ? AND bed_type = ?", hospitalID, bedType).Scan(&capacity).Error
 	return capacity, err
 }
 

@@ -2,6 +2,8 @@ package model
 
 import (
 	"database/sql/driver"
+	"fmt"
+	"strings"
 
 	"github.com/lib/pq"
 )
@@ -40,14 +42,17 @@ func (s Specialty) Label() string { return specialtyLabels[s] }
 // Specialties maps to a PostgreSQL text[] column.
 type Specialties []Specialty
 
+// Scan runs for every row of a search. The columns' constraints allow no name that needs quoting, so splitting suffices.
 func (s *Specialties) Scan(source any) error {
-	var names pq.StringArray
-	if err := names.Scan(source); err != nil {
-		return err
+	text, isText := source.(string)
+	if !isText {
+		return fmt.Errorf("cannot scan %T into Specialties", source)
 	}
-	*s = make(Specialties, len(names))
-	for index, name := range names {
-		(*s)[index] = Specialty(name)
+	*s = make(Specialties, 0, strings.Count(text, ",")+1)
+	for name := range strings.SplitSeq(strings.Trim(text, "{}"), ",") {
+		if name != "" {
+			*s = append(*s, Specialty(name))
+		}
 	}
 	return nil
 }
