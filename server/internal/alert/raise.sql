@@ -11,6 +11,11 @@ WITH changed_projects AS (
   WHERE watches.hospital_id = @hospitalID
 ),
 
+-- Materialized, so that no plan searches each member's whole history for these rows.
+open_alerts AS MATERIALIZED (
+  SELECT id, project_id, user_id, bed_type, specialty FROM alerts WHERE hospital_id = @hospitalID AND created_at > @windowStart
+),
+
 -- One row per project and team member. alert_id is the member's alert whose window is still open.
 targets AS (
   SELECT changed_projects.*, users.id AS user_id, alerts.id AS alert_id,
@@ -20,8 +25,7 @@ targets AS (
          users.push_scope = 'all' OR (users.push_scope = 'mine' AND users.id IN (owner_id, assignee_id)) AS is_in_push_scope
   FROM changed_projects
   JOIN users ON users.team_id = changed_projects.team_id
-  LEFT JOIN alerts ON alerts.hospital_id = @hospitalID AND alerts.created_at > @windowStart
-    AND alerts.project_id = changed_projects.project_id AND alerts.user_id = users.id
+  LEFT JOIN open_alerts alerts ON alerts.project_id = changed_projects.project_id AND alerts.user_id = users.id
 ),
 
 merged AS (
