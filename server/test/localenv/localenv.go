@@ -61,19 +61,24 @@ func EnsureDatabase(ctx context.Context) error {
 	return executeStatement(ctx, "CREATE DATABASE "+pgx.Identifier{connectError.Config.Database}.Sanitize())
 }
 
-// ScratchDatabase is an empty database with a random name on the server of DATABASE_URL.
+// ScratchDatabase is a database with a random name on the server of DATABASE_URL.
 type ScratchDatabase struct {
 	Name string
 	URL  string
 }
 
 func CreateScratchDatabase(ctx context.Context) (ScratchDatabase, error) {
+	return CopyDatabase(ctx, "template1")
+}
+
+// CopyDatabase fails while the source database has a connection.
+func CopyDatabase(ctx context.Context, sourceName string) (ScratchDatabase, error) {
 	name := "wardline_test_" + strings.ToLower(rand.Text())
 	databaseURL, err := buildDatabaseURL(name)
 	if err != nil {
 		return ScratchDatabase{}, err
 	}
-	return ScratchDatabase{Name: name, URL: databaseURL}, executeStatement(ctx, "CREATE DATABASE "+name)
+	return ScratchDatabase{Name: name, URL: databaseURL}, executeStatement(ctx, "CREATE DATABASE "+name+" TEMPLATE "+sourceName)
 }
 
 // Drop removes the database and its job queues.
