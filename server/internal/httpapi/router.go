@@ -23,7 +23,7 @@ import (
 )
 
 // requestTimeout is below the app's 10-second timeout and far below its 60-second alert overlap.
-const requestTimeout = 8 * time.Second
+const requestTimeout = 5 * time.Second
 
 // Handlers implements the operations of openapi.yaml: each one converts its input, calls a service and converts the result.
 type Handlers struct {

@@ -43,7 +43,9 @@ func (h *Hub) ServeHTTP(writer http.ResponseWriter, request *http.Request) {
 	if tcpConnection, isTCP := connection.NetConn().(*net.TCPConn); isTCP {
 		_ = tcpConnection.SetWriteBuffer(sendBufferBytes) // The default size works too.
 	}
-	actor, err := h.authenticate(request.Context(), connection)
+	// The wait for the first message can use up the request's timeout, so each query has only its own.
+	ctx := context.WithoutCancel(request.Context())
+	actor, err := h.authenticate(ctx, connection)
 	if err != nil {
 		closeConnection(connection, getCloseCode(err))
 		return
@@ -62,7 +64,7 @@ func (h *Hub) ServeHTTP(writer http.ResponseWriter, request *http.Request) {
 	}
 	go h.readMessages(target)
 	// A revocation between authentication and registration found no client to close.
-	h.refreshAccess(request.Context(), target)
+	h.refreshAccess(ctx, target)
 }
 
 func (h *Hub) authenticate(ctx context.Context, connection *websocket.Conn) (model.Actor, error) {
