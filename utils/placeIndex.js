@@ -106,15 +106,18 @@ function matchQuery(placeIndex, query) {
   const prefixMatches = entries.filter((entry) => entry.text.startsWith(query));
   const cities = prefixMatches.filter((entry) => !entry.place.hospitalId);
   const hospitals = prefixMatches.filter((entry) => entry.place.hospitalId);
+  const rankedPrefixMatches = sortBy(
+    [...cities.slice(0, LEADING_CITY_COUNT), ...sortBy(hospitals, getNameLength), ...cities.slice(LEADING_CITY_COUNT)],
+    // "alder" puts Alder Creek before Alderton.
+    (entry) => !entry.text.startsWith(`${query} `),
+  );
   const wordMatches = candidates.filter((entry) => countMissingWords(entry.text) === 0);
   return {
     query,
     candidates,
     exactMatches: prefixMatches.filter((entry) => entry.name === query || entry.text === query),
     partialMatches: [
-      ...cities.slice(0, LEADING_CITY_COUNT),
-      ...sortBy(hospitals, getNameLength),
-      ...cities.slice(LEADING_CITY_COUNT),
+      ...rankedPrefixMatches,
       ...sortBy(wordMatches, (entry) => countMissingWords(entry.name), getNameLength),
     ],
   };

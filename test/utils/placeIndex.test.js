@@ -4,6 +4,7 @@ import { loadCities, toGpsOrigin, toHospitalPlace, toOrigin } from '../../utils/
 const HOSPITALS = [
   ['Albany Medical Center - South Clinical Campus', 'Albany', 'NY'],
   ['Albany Medical Center Hospital', 'Albany', 'NY'],
+  ['Alder Creek Hospital', 'Alder Creek', 'NY'],
   ['A.O. Fox Memorial Hospital', 'Oneonta', 'NY'],
   ['Chicago Behavioral Hospital', 'Des Plaines', 'IL'],
   ['Johns Hopkins Bayview Medical Center', 'Baltimore', 'MD'],
@@ -34,6 +35,7 @@ describe('findPlaces', () => {
     ['mayaguez', 'Mayagüez, PR'],
     ['st lukes kansas city', "Saint Luke's Hospital of Kansas City"],
     ['St. Luke’s North', "Saint Luke's North Hospital"],
+    ['alder', 'Alder Creek Hospital'],
     ['ao fox', 'A.O. Fox Memorial Hospital'],
     ['albany medical ctr', 'Albany Medical Center Hospital'],
     ['john hopkins', 'The Johns Hopkins Hospital'],
