@@ -35,6 +35,7 @@ export default function App({ services }) {
           <StatusBar style="dark" />
           <ErrorBoundary
             FallbackComponent={RecoveryScreen}
+            onReset={runtime.discardStoredCache}
             onError={(error) => services.crashReporter.recordError(error)}
           >
             <RuntimeProvider runtime={runtime}>

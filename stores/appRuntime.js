@@ -4,6 +4,7 @@ import { createDirectoryStore } from './directoryStore';
 import { createQueryClient } from './queryCache';
 import { createSessionStore } from './sessionStore';
 import { createApi } from '../api/createApi';
+import { STORAGE_NAMES } from '../constants/storageNames';
 import { isUnreachableError } from '../utils/errors';
 import { createStorage } from '../utils/storage';
 
@@ -41,6 +42,12 @@ export function createAppRuntime(services) {
     sessionStore,
     directoryStore: createDirectoryStore({ files: services.files, api }),
     queryClient: createQueryClient(),
+
+    /** A cached response that broke a screen would break it again at every start. */
+    async discardStoredCache() {
+      const { user } = sessionStore.getState();
+      if (user) await storage.getUserStorage(user.id).removeItem(STORAGE_NAMES.queryCache);
+    },
 
     async restoreStoredData() {
       try {

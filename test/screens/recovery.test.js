@@ -1,5 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
+import { STORAGE_NAMES } from '../../constants/storageNames';
 import { buildProject } from '../support/fixtures';
 import { installApp, renderApp } from '../support/renderApp';
 import { addNote, findHeading, openProject, openTab, pressButton } from '../support/userActions';
@@ -43,6 +44,18 @@ it('reopens from the recovery screen with the queued notes', async () => {
   await pressButton('Reopen Wardline');
 
   expect(await screen.findByText('1 note waiting to sync')).toBeOnTheScreen();
+});
+
+it('reopens from the recovery screen without the stored cache', async () => {
+  const project = buildProject();
+  const app = await renderApp({ projects: [project] });
+  await app.waitUntilStored(STORAGE_NAMES.queryCache, project.label);
+  app.setOnline(false);
+  await openFailingScreen();
+
+  await pressButton('Reopen Wardline');
+
+  expect(await findHeading('No connection')).toBeOnTheScreen();
 });
 
 it('starts when leftover PDFs cannot be deleted', async () => {
