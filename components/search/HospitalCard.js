@@ -58,7 +58,7 @@ function HospitalCard({ match, bedType, contact, isBest, onOpen, onCall }) {
             {!isNarrow && name}
             <AppText variant="caption">
               <AppText variant="strongCaption">{formatDistance(match.distanceKm)}</AppText>
-              {locality && ` · ${locality}`}
+              {locality && `${isNarrow ? '\n' : ' · '}${locality}`}
             </AppText>
             {leadBadge && (
               <Row style={styles.leadBadge}>

@@ -9,10 +9,11 @@ import NearestHospitals from './NearestHospitals';
 import WidenButton from './WidenButton';
 import { spacing } from '../../constants/theme';
 import { useCallHospital } from '../../hooks/useCallHospital';
+import { useIsNarrow } from '../../hooks/useIsNarrow';
 import { useNowMs } from '../../hooks/useRuntime';
 import { useHospitalSearch } from '../../hooks/useSearch';
 import { findContact, findMostProbable } from '../../utils/callList';
-import { formatCount } from '../../utils/text';
+import { formatCount, joinDetails } from '../../utils/text';
 import AppText from '../basic/AppText';
 import Banner from '../basic/Banner';
 import LinkButton from '../basic/LinkButton';
@@ -24,10 +25,11 @@ import QueryContent from '../states/QueryContent';
 
 function ResultSummary({ totalCount, filters, onChangeFilters }) {
   const chooseFilter = useChooseFilter(filters, onChangeFilters);
+  const legend = useIsNarrow() ? null : '% = chance to accept';
   const sortLabel = getFilterLabel(filters, 'sort');
   return (
     <Row isSpread style={styles.summary}>
-      <AppText variant="caption">{formatCount(totalCount, 'hospital')} · % = chance to accept</AppText>
+      <AppText variant="caption">{joinDetails(formatCount(totalCount, 'hospital'), legend)}</AppText>
       <LinkButton
         aria-label={`Sort by: ${sortLabel}`}
         label={sortLabel}

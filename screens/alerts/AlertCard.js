@@ -58,7 +58,6 @@ function AlertCard({ alert, onOpen, onMarkRead }) {
         )}
         accessibilityActions={alert.read ? undefined : MARK_READ_ACTIONS}
         onAccessibilityAction={() => onMarkRead(alert)}
-        onPressIn={() => (isSwipingRef.current = false)}
         onPress={() => !isSwipingRef.current && onOpen(alert)}
       >
         <Row gap="md" isTopAligned>

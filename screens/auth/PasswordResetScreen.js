@@ -66,7 +66,7 @@ export default function PasswordResetScreen({ navigation, route }) {
   const [recipient, setRecipient] = useState(null);
   const heading = recipient
     ? {
-        title: 'Check your e-mail',
+        title: 'Enter your code',
         introduction: `If ${recipient} has an account, we sent it a code that works for 15 minutes.`,
       }
     : { title: 'Reset your password', introduction: 'We’ll e-mail you a code to choose a new one.' };

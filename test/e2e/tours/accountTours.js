@@ -9,7 +9,7 @@ async function visitSignIn(openPhone) {
   await phone.tapButton('Forgot password?');
   await phone.inspectState('auth-reset-request', 'Reset your password');
   await phone.tapButton('Send code');
-  await phone.inspectState('auth-reset-confirm', 'Check your e-mail');
+  await phone.inspectState('auth-reset-confirm', 'Enter your code');
   await phone.tapButton('Back to sign in');
   await phone.tapButton('Register');
   await phone.inspectState('auth-register', 'Create your account');
