@@ -6,6 +6,7 @@ import (
 	"fmt"
 	"net"
 	"reflect"
+	"runtime"
 
 	"wardline/server/internal/model"
 	"wardline/server/internal/notification"
@@ -22,6 +23,7 @@ type environment struct {
 // Serve runs the server until ctx ends. It sets options.Config and options.Mailer from the environment variables,
 // and options.Now to the system clock.
 func Serve(ctx context.Context, options Options) error {
+	defer runtime.KeepAlive(AllocateHeapBallast())
 	settings, err := parseEnvironment()
 	if err != nil {
 		return err
