@@ -47,7 +47,7 @@ func (r *region) seed(ctx context.Context, services *httpapi.Handlers) error {
 			return fmt.Errorf("hospital %s: %w", spec.SourceID, err)
 		}
 	}
-	passwordHash, err := services.Accounts.Hasher.Hash(r.Password)
+	passwordHash, err := services.Accounts.Hasher.Hash(ctx, r.Password)
 	if err != nil {
 		return err
 	}

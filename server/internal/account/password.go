@@ -38,10 +38,10 @@ func (s *Service) ChangePassword(ctx context.Context, actor model.Actor, current
 		if err != nil {
 			return err
 		}
-		if !s.Hasher.Verify(user.PasswordHash, currentPassword) {
-			return errWrongPassword
+		if err := s.Hasher.Verify(ctx, user.PasswordHash, currentPassword, errWrongPassword); err != nil {
+			return err
 		}
-		passwordHash, err := s.Hasher.Hash(newPassword)
+		passwordHash, err := s.Hasher.Hash(ctx, newPassword)
 		if err != nil {
 			return err
 		}
@@ -109,7 +109,7 @@ func (s *Service) SendPasswordResetMail(ctx context.Context, entry outbox.Entry)
 		return err
 	}
 	code := secret.GenerateCode(secret.Digits, resetCodeLength)
-	codeHash, err := s.Hasher.Hash(code)
+	codeHash, err := s.Hasher.Hash(ctx, code)
 	if err != nil {
 		return err
 	}
@@ -146,7 +146,7 @@ func (s *Service) ConfirmPasswordReset(ctx context.Context, input ResetInput) er
 		if err != nil {
 			return err
 		}
-		passwordHash, err := s.Hasher.Hash(input.Password)
+		passwordHash, err := s.Hasher.Hash(ctx, input.Password)
 		if err != nil {
 			return err
 		}
@@ -166,10 +166,10 @@ func (s *Service) verifyResetCode(ctx context.Context, input ResetInput) (model.
 		UPDATE password_resets SET attempt_count = attempt_count + 1
 		WHERE user_id = (SELECT id FROM users WHERE email = ?) AND attempt_count < ? AND expires_at > ?
 		RETURNING *`, input.Email, maxResetAttemptCount, s.Now()).Scan(&reset).Error
-	if err == nil && !s.Hasher.Verify(model.GetOrDefault(reset.CodeHash, ""), input.Code) {
-		return reset, errInvalidResetCode
+	if err != nil {
+		return reset, err
 	}
-	return reset, err
+	return reset, s.Hasher.Verify(ctx, model.GetOrDefault(reset.CodeHash, ""), input.Code, errInvalidResetCode)
 }
 
 func (s *Service) DeleteExpiredResetCodes(ctx context.Context) error {

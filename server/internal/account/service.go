@@ -47,7 +47,7 @@ func (s *Service) Register(ctx context.Context, input SignInInput, displayName s
 	if err := s.Limiter.Consume(ctx, quota); err != nil {
 		return Credentials{}, err
 	}
-	passwordHash, err := s.Hasher.Hash(input.Password)
+	passwordHash, err := s.Hasher.Hash(ctx, input.Password)
 	if err != nil {
 		return Credentials{}, err
 	}
@@ -103,8 +103,8 @@ func (s *Service) verifyCredentials(ctx context.Context, input SignInInput) (mod
 	if err := db.Find(&user, "email = ?", input.Email).Error; err != nil {
 		return user, err
 	}
-	if s.Hasher.Verify(user.PasswordHash, input.Password) {
-		return user, nil
+	if err := s.Hasher.Verify(ctx, user.PasswordHash, input.Password, errInvalidCredentials); !errors.Is(err, errInvalidCredentials) {
+		return user, err
 	}
 	if err := audit.RecordWithoutActor(db, user.TeamID, audit.SignInFailed, user.ID); err != nil {
 		return user, err

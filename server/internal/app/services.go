@@ -43,7 +43,7 @@ func newServices(db *gorm.DB, options Options) *httpapi.Handlers {
 			Sessions:             sessions,
 			Limiter:              limiter,
 			Mailer:               mailer,
-			Hasher:               &account.Hasher{Cost: cmp.Or(options.PasswordHashCost, account.DefaultHashCost)},
+			Hasher:               account.NewHasher(cmp.Or(options.PasswordHashCost, account.DefaultHashCost)),
 			RegistrationsPerHour: options.Config.RegistrationsPerHour,
 		},
 	}
