@@ -34,6 +34,16 @@ var specialtyLabels = map[Specialty]string{
 	"vascularSurgery":       "Vascular surgery",
 }
 
+// FindSpecialty returns the specialty whose id equals name, ignoring case.
+func FindSpecialty(name string) (specialty Specialty, isFound bool) {
+	for candidate := range specialtyLabels {
+		if strings.EqualFold(string(candidate), name) {
+			return candidate, true
+		}
+	}
+	return "", false
+}
+
 func (s Specialty) IsValid() bool { return specialtyLabels[s] != "" }
 
 // Label is the name that users see.

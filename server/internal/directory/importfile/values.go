@@ -40,9 +40,6 @@ var (
 	traumaLevelPattern = regexp.MustCompile(`^(?:level)?(i{1,3}|iv|v|[1-5])(?:adult|pediatric|trauma|center)*(rehab)?$`)
 	// stateTraumaDesignations have no level. CTH, for example, is a community trauma hospital.
 	stateTraumaDesignations = []string{"ath", "cth", "parc", "pediatric", "regional", "rtc", "rth", "trf", "trh"}
-
-	// specialtyWordReplacer restores the camel case of a specialty id from its key.
-	specialtyWordReplacer = strings.NewReplacer("pediatriccritical", "pediatricCritical", "care", "Care", "surgery", "Surgery", "medicine", "Medicine")
 )
 
 func parseType(text string) (model.HospitalType, error) {
@@ -109,10 +106,9 @@ func parseIsClosed(text string) (bool, error) {
 // parseSpecialties accepts ids and labels in any case.
 func parseSpecialties(text string) (specialties model.Specialties, unknownNames []string) {
 	for name := range strings.FieldsFuncSeq(text, func(character rune) bool { return strings.ContainsRune("|,;", character) }) {
-		key := strings.Clone(toKey(name))
-		candidates := model.Specialties{model.Specialty(key), model.Specialty(specialtyWordReplacer.Replace(key))}
-		if index := slices.IndexFunc(candidates, model.Specialty.IsValid); index >= 0 {
-			specialties = append(specialties, candidates[index])
+		key := toKey(name)
+		if specialty, isFound := model.FindSpecialty(key); isFound {
+			specialties = append(specialties, specialty)
 		} else if key != "" {
 			unknownNames = append(unknownNames, strings.TrimSpace(name))
 		}
