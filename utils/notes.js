@@ -2,7 +2,7 @@ import { sortNewestFirst } from './time';
 import { DECLINE_REASON_LABELS, OUTCOMES } from '../constants/projects';
 
 /** Returns the text that choosing an outcome fills in. */
-export function buildOutcomeText({ outcome, declineReason, acceptingClinicianName }) {
+function buildOutcomeText({ outcome, declineReason, acceptingClinicianName }) {
   if (!outcome) return '';
   if (outcome === 'pending') return 'Waiting for a callback.';
   if (acceptingClinicianName?.trim()) return `Accepted by ${acceptingClinicianName.trim()}.`;
