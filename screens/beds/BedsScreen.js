@@ -45,7 +45,7 @@ function HospitalBeds({ query, onOpenFeed }) {
         <SegmentedControl isTabs label="View" options={VIEW_OPTIONS} value={view} onChange={setView} />
         {view === 'nearby' && <FilterChips filters={filters} onChange={changeFilters} />}
       </ScreenHeader>
-      {view !== 'nearby' && <OfflineBanner query={query} />}
+      {view === 'status' && <OfflineBanner query={query} />}
       {view === 'status' && <StatusForm hospital={hospital} form={form} onRefresh={query.refetch} />}
       {view === 'demand' && <DemandView hospital={hospital} />}
       {view === 'nearby' && (

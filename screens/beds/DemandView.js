@@ -7,6 +7,7 @@ import ChipGroup from '../../components/forms/ChipGroup';
 import BedHistoryCard from '../../components/hospitals/BedHistoryCard';
 import ScrollContent from '../../components/layout/ScrollContent';
 import EmptyState from '../../components/states/EmptyState';
+import OfflineBanner from '../../components/states/OfflineBanner';
 import QueryPlaceholder from '../../components/states/QueryPlaceholder';
 import { BED_TYPE_LABELS } from '../../constants/hospitals';
 import { radii, spacing, tones } from '../../constants/theme';
@@ -33,33 +34,37 @@ function CountTile({ count, label, tone }) {
 
 function UnitDemand({ hospital }) {
   const [chosenBedType, setChosenBedType] = useState(null);
-  const { bedType, updatedAt } = hospital.units.find((unit) => unit.bedType === chosenBedType) ?? hospital.units[0];
+  const { bedType, openBeds, updatedAt } =
+    hospital.units.find((unit) => unit.bedType === chosenBedType) ?? hospital.units[0];
   const isStale = isCountStale(updatedAt, useNowMs());
   const query = useDemand(hospital.id, bedType);
   const demand = query.data;
   const options = hospital.units.map((unit) => ({ value: unit.bedType, label: BED_TYPE_LABELS[unit.bedType] }));
 
   return (
-    <ScrollContent onRefresh={query.refetch}>
-      <ChipGroup label="Bed type" isLabelHidden options={options} value={bedType} onChange={setChosenBedType} />
-      {demand ? (
-        <>
-          <View style={styles.tiles}>
-            <CountTile
-              count={demand.openBeds}
-              label={demand.openBeds === 1 ? 'bed open' : 'beds open'}
-              tone={getBedCountTone(demand.openBeds, isStale)}
-            />
-            <CountTile count={demand.watchCount} label="watching you" tone="info" />
-            <CountTile count={demand.pendingCount} label="awaiting reply" tone="warning" />
-          </View>
-          <BedHistoryCard hospitalId={hospital.id} bedType={bedType} />
-          <DeclineReasonsCard demand={demand} bedType={bedType} />
-        </>
-      ) : (
-        <QueryPlaceholder query={query} cardCount={3} />
-      )}
-    </ScrollContent>
+    <>
+      {demand && <OfflineBanner query={query} />}
+      <ScrollContent onRefresh={query.refetch}>
+        <ChipGroup label="Bed type" isLabelHidden options={options} value={bedType} onChange={setChosenBedType} />
+        {demand ? (
+          <>
+            <View style={styles.tiles}>
+              <CountTile
+                count={openBeds}
+                label={openBeds === 1 ? 'bed open' : 'beds open'}
+                tone={getBedCountTone(openBeds, isStale)}
+              />
+              <CountTile count={demand.watchCount} label="watching you" tone="info" />
+              <CountTile count={demand.pendingCount} label="awaiting reply" tone="warning" />
+            </View>
+            <BedHistoryCard hospitalId={hospital.id} bedType={bedType} />
+            <DeclineReasonsCard demand={demand} bedType={bedType} />
+          </>
+        ) : (
+          <QueryPlaceholder query={query} cardCount={3} />
+        )}
+      </ScrollContent>
+    </>
   );
 }
 

@@ -209,3 +209,32 @@ it('gives haptic feedback for a publish', async () => {
 
   expect(services.haptics.signalSuccess).toHaveBeenCalledTimes(1);
 });
+
+describe('Demand, offline, after a later publish', () => {
+  async function openOutdatedDemand() {
+    const app = await renderBeds();
+    await openTab('Demand');
+    await screen.findByText('watching you');
+    await openTab('Status');
+    await advanceClock(HOUR_MS);
+    await typeText('ICU open beds', '1');
+    await pressButton('Publish');
+    await findButton('Confirm – no changes');
+    await app.waitUntilIdle();
+    app.setOnline(false);
+    await openTab('Demand');
+  }
+
+  it('shows the published count', async () => {
+    await openOutdatedDemand();
+
+    expect(await screen.findByText(/^beds? open$/)).toHaveTextContent('bed open');
+    expect(screen.getByText('1')).toBeOnTheScreen();
+  });
+
+  it('shows the time at which the demand was fetched', async () => {
+    await openOutdatedDemand();
+
+    expect(await screen.findByText(/^Offline – data from/)).toHaveTextContent(/14:3\d$/);
+  });
+});

@@ -65,6 +65,14 @@ export function createHandlers(data) {
       }
       return Object.assign(hospital, { diversion, diversionReason, specialties, version: hospital.version + 1 });
     },
+    getDemand: () => ({
+      openBeds: 3,
+      watchCount: 6,
+      pendingCount: 2,
+      acceptedCount: 0,
+      declinedCount: 0,
+      declineReasons: [],
+    }),
     getBedHistory: () => ({ from: getTimestamp(24 * HOUR_MS), to: getTimestamp(), items: [] }),
     getDirectory: () => ({ items: data.directory }),
 
