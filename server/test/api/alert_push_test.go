@@ -81,3 +81,11 @@ func TestAlertPushIsRetriedTwiceWithinOneMinute(t *testing.T) {
 
 	assert.Len(t, scenario.listPushRecipients(), 1)
 }
+
+func TestPushTokenIsRegisteredWithGateway(t *testing.T) {
+	scenario := newAlertScenario(t)
+
+	scenario.coordinator.Put("/me/push-token", JSON{"pushToken": "device-1"}).RequireSuccess()
+
+	assert.Equal(t, []string{"device-1"}, scenario.server.Gateway.ListTokens())
+}

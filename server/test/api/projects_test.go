@@ -96,11 +96,17 @@ func TestClosingByAnyMemberRemovesWatches(t *testing.T) {
 	assert.Zero(t, scenario.getProject().WatchCount)
 }
 
-func TestClosedProjectRefusesEditsAndWatches(t *testing.T) {
+func TestClosedProjectRefusesEdit(t *testing.T) {
 	scenario := newTransferScenario(t)
 	scenario.updateProject(JSON{"status": "closed"})
 
 	scenario.coordinator.Patch(scenario.projectPath, JSON{"status": "open"}).RequireError(http.StatusConflict, model.CodeProjectClosed)
+}
+
+func TestClosedProjectRefusesWatch(t *testing.T) {
+	scenario := newTransferScenario(t)
+	scenario.updateProject(JSON{"status": "closed"})
+
 	scenario.coordinator.Put(scenario.projectPath+"/watches/"+scenario.hospital.ID.String(), nil).
 		RequireError(http.StatusConflict, model.CodeProjectClosed)
 }
